@@ -1,0 +1,156 @@
+import type { Network } from '../types';
+
+export const arbitrum: Network = {
+  name: 'Arbitrum',
+  chainId: 42161,
+  explorerUrl: 'https://arbiscan.io',
+  blockTimeSeconds: 0.25,
+  nativeSymbol: 'ETH',
+  wrappedNativeAddress: '0x82af49447d8a07e3bd95bd0d56f35241523fbab1',
+  tokens: [
+    {
+      symbol: 'WETH',
+      address: '0x82af49447d8a07e3bd95bd0d56f35241523fbab1',
+      decimals: 18,
+      kind: 'ether',
+    },
+    {
+      symbol: 'USDC',
+      address: '0xaf88d065e77c8cc2239327c5edb3a432268e5831',
+      decimals: 6,
+      kind: 'stablecoin',
+    },
+    {
+      symbol: 'USDC.e',
+      address: '0xff970a61a04b1ca14834a43f5de4533ebddb5cc8',
+      decimals: 6,
+      kind: 'stablecoin',
+    },
+    {
+      symbol: 'USDT0',
+      address: '0xfd086bc7cd5c481dcc9c85ebe478a1c0b69fcbb9',
+      decimals: 6,
+      kind: 'stablecoin',
+    },
+    {
+      symbol: 'DAI',
+      address: '0xda10009cbd5d07dd0cecc66161fc93d7c9000da1',
+      decimals: 18,
+      kind: 'stablecoin',
+    },
+    {
+      symbol: 'WBTC',
+      address: '0x2f2a2543b76a4166549f7aab2e75bef0aefc5b0f',
+      decimals: 8,
+      kind: 'bitcoin',
+    },
+    {
+      symbol: 'ARB',
+      address: '0x912ce59144191c1204e64559fe8253a0e49e6548',
+      decimals: 18,
+      kind: 'other',
+    },
+    {
+      symbol: 'wstETH',
+      address: '0x5979d7b546e38e414f7e9822514be443a4800529',
+      decimals: 18,
+      kind: 'other',
+    },
+    {
+      symbol: 'weETH',
+      address: '0x35751007a407ca6feffe80b3cb397736d2cf4dbe',
+      decimals: 18,
+      kind: 'other',
+    },
+    {
+      symbol: 'rETH',
+      address: '0xec70dcb4a1efa46b8f2d97c310c9c4790ba5ffa8',
+      decimals: 18,
+      kind: 'other',
+    },
+    {
+      symbol: 'LINK',
+      address: '0xf97f4df75117a78c1a5a0dbb814af92458539fb4',
+      decimals: 18,
+      kind: 'other',
+    },
+    {
+      symbol: 'GMX',
+      address: '0xfc5a1a6eb076a2c7ad06ed22c90d7e710e35ad0a',
+      decimals: 18,
+      kind: 'other',
+    },
+    {
+      symbol: 'PENDLE',
+      address: '0x0c880f6761f1af8d9aa9c466984b80dab9a8c9e8',
+      decimals: 18,
+      kind: 'other',
+    },
+    {
+      symbol: 'UNI',
+      address: '0xfa7f8980b0f1e64a2062791cc3b0871572f1f7f0',
+      decimals: 18,
+      kind: 'other',
+    },
+    {
+      symbol: 'AAVE',
+      address: '0xba5ddd1f9d7f570dc94a51479a000e3bce967196',
+      decimals: 18,
+      kind: 'other',
+    },
+    {
+      symbol: 'CAKE',
+      address: '0x1b896893dfc86bb67cf57767298b9073d2c1ba2c',
+      decimals: 18,
+      kind: 'other',
+    },
+  ],
+  deployments: [
+    {
+      protocol: 'uniswap_v3',
+      positionManager: '0xc36442b4a4522e871399cd717abdd847ab11fe88',
+      startBlock: 0,
+      factory: '0x1f98431c8ad98523631ae4a59f267346ea31f984',
+      poolDeployer: '0x1f98431c8ad98523631ae4a59f267346ea31f984',
+      initCodeHash:
+        '0xe34f199b19b2b4f47f68442619d555527d244f78a3297ea89325f843f87b8b54',
+      feeTiers: [
+        { feePips: 100, tickSpacing: 1 },
+        { feePips: 500, tickSpacing: 10 },
+        { feePips: 3000, tickSpacing: 60 },
+        { feePips: 10000, tickSpacing: 200 },
+      ],
+    },
+    {
+      protocol: 'uniswap_v4',
+      positionManager: '0xd88f38f930b7952f2db2432cb002e7abbf3dd869',
+      startBlock: 297842872,
+      poolManager: '0x360e68faccca8ca495c1b759fd9eee466db9fb32',
+      stateView: '0x76fd297e2d437cd7f76d50f01afe6160f86e9990',
+    },
+    {
+      protocol: 'aero',
+      positionManager: '0x4857db576ee0e45f10525ec59527bfd10beec60b',
+      startBlock: 515450473,
+      factory: '0x88a60ee77392577c355c0acb2a8d476d5a4ec03a',
+      poolImplementation: '0x1642634c8cb1c9f1b84c9a1a08534f8c3f4e89f8',
+      tickSpacings: [1, 10, 50, 100, 150, 200, 250],
+    },
+    {
+      protocol: 'pancakeswap_v3',
+      positionManager: '0x46a15b0b27311cedf172ab29e4f4766fbe7f4364',
+      startBlock: 101028949,
+      factory: '0x0bfbcf9fa4f9c56b0f40a671ad40e0805a091865',
+      poolDeployer: '0x41ff9aa7e16b8b1a8a8dc4f0efacd93d02d071c9',
+      initCodeHash:
+        '0x6ce8eb472fa82df5469c6ab6d485f17c3ad13c8cd7af59b3d4a8026c5ce0f7e2',
+      masterChef: '0x5e09acf80c0296740ec5d6f643005a4ef8daa694',
+      feeTiers: [
+        { feePips: 100, tickSpacing: 1 },
+        { feePips: 500, tickSpacing: 10 },
+        { feePips: 2500, tickSpacing: 50 },
+        { feePips: 10000, tickSpacing: 200 },
+      ],
+    },
+  ],
+};

@@ -1,0 +1,161 @@
+import type { Network } from '../types';
+
+export const bnb: Network = {
+  name: 'BNB Chain',
+  chainId: 56,
+  explorerUrl: 'https://bscscan.com',
+  blockTimeSeconds: 0.45,
+  nativeSymbol: 'BNB',
+  wrappedNativeAddress: '0xbb4cdb9cbd36b01bd1cbaebf2de08d9173bc095c',
+  tokens: [
+    {
+      symbol: 'WBNB',
+      address: '0xbb4cdb9cbd36b01bd1cbaebf2de08d9173bc095c',
+      decimals: 18,
+      kind: 'native',
+    },
+    {
+      symbol: 'USDT',
+      address: '0x55d398326f99059ff775485246999027b3197955',
+      decimals: 18,
+      kind: 'stablecoin',
+    },
+    {
+      symbol: 'USDC',
+      address: '0x8ac76a51cc950d9822d68b83fe1ad97b32cd580d',
+      decimals: 18,
+      kind: 'stablecoin',
+    },
+    {
+      symbol: 'FDUSD',
+      address: '0xc5f0f7b66764f6ec8c8dff7ba683102295e16409',
+      decimals: 18,
+      kind: 'stablecoin',
+    },
+    {
+      symbol: 'USD1',
+      address: '0x8d0d000ee44948fc98c9b98a4fa4921476f08b0d',
+      decimals: 18,
+      kind: 'stablecoin',
+    },
+    {
+      symbol: 'BUSD',
+      address: '0xe9e7cea3dedca5984780bafc599bd69add087d56',
+      decimals: 18,
+      kind: 'stablecoin',
+    },
+    {
+      symbol: 'DAI',
+      address: '0x1af3f329e8be154074d8769d1ffa4ee058b1dbc3',
+      decimals: 18,
+      kind: 'stablecoin',
+    },
+    {
+      symbol: 'BTCB',
+      address: '0x7130d2a12b9bcbfae4f2634d864a1ee1ce3ead9c',
+      decimals: 18,
+      kind: 'bitcoin',
+    },
+    {
+      symbol: 'ETH',
+      address: '0x2170ed0880ac9a755fd29b2688956bd959f933f8',
+      decimals: 18,
+      kind: 'ether',
+    },
+    {
+      symbol: 'CAKE',
+      address: '0x0e09fabb73bd3ade0a17ecc321fd13a19e81ce82',
+      decimals: 18,
+      kind: 'other',
+    },
+    {
+      symbol: 'wBETH',
+      address: '0xa2e3356610840701bdf5611a53974510ae27e2e1',
+      decimals: 18,
+      kind: 'other',
+    },
+    {
+      symbol: 'LINK',
+      address: '0xf8a0bf9cf54bb92f17374d9e9a321e6a111a51bd',
+      decimals: 18,
+      kind: 'other',
+    },
+    {
+      symbol: 'UNI',
+      address: '0xbf5140a22578168fd562dccf235e5d43a02ce9b1',
+      decimals: 18,
+      kind: 'other',
+    },
+    {
+      symbol: 'XRP',
+      address: '0x1d2f0da169ceb9fc7b3144628db156f3f6c60dbe',
+      decimals: 18,
+      kind: 'other',
+    },
+    {
+      symbol: 'ADA',
+      address: '0x3ee2200efb3400fabb9aacf31297cbdd1d435d47',
+      decimals: 18,
+      kind: 'other',
+    },
+    {
+      symbol: 'DOGE',
+      address: '0xba2ae424d960c26247dd6c32edc70b295c744c43',
+      decimals: 8,
+      kind: 'other',
+    },
+    {
+      symbol: 'XVS',
+      address: '0xcf6bb5389c92bdda8a3747ddb454cb7a64626c63',
+      decimals: 18,
+      kind: 'other',
+    },
+  ],
+  deployments: [
+    {
+      protocol: 'uniswap_v3',
+      positionManager: '0x7b8a01b39d58278b5de7e48c8449c9f4f5170613',
+      startBlock: 0,
+      factory: '0xdb1d10011ad0ff90774d0c6bb92e5c5c8b4461f7',
+      poolDeployer: '0xdb1d10011ad0ff90774d0c6bb92e5c5c8b4461f7',
+      initCodeHash:
+        '0xe34f199b19b2b4f47f68442619d555527d244f78a3297ea89325f843f87b8b54',
+      feeTiers: [
+        { feePips: 100, tickSpacing: 1 },
+        { feePips: 500, tickSpacing: 10 },
+        { feePips: 3000, tickSpacing: 60 },
+        { feePips: 10000, tickSpacing: 200 },
+      ],
+    },
+    {
+      protocol: 'uniswap_v4',
+      positionManager: '0x7a4a5c919ae2541aed11041a1aeee68f1287f95b',
+      startBlock: 45970610,
+      poolManager: '0x28e2ea090877bf75740558f6bfb36a5ffee9e9df',
+      stateView: '0xd13dd3d6e93f276fafc9db9e6bb47c1180aee0c4',
+    },
+    {
+      protocol: 'pancakeswap_v3',
+      positionManager: '0x46a15b0b27311cedf172ab29e4f4766fbe7f4364',
+      startBlock: 26956207,
+      factory: '0x0bfbcf9fa4f9c56b0f40a671ad40e0805a091865',
+      poolDeployer: '0x41ff9aa7e16b8b1a8a8dc4f0efacd93d02d071c9',
+      initCodeHash:
+        '0x6ce8eb472fa82df5469c6ab6d485f17c3ad13c8cd7af59b3d4a8026c5ce0f7e2',
+      masterChef: '0x556b9306565093c855aea9ae92a594704c2cd59e',
+      feeTiers: [
+        { feePips: 100, tickSpacing: 1 },
+        { feePips: 500, tickSpacing: 10 },
+        { feePips: 2500, tickSpacing: 50 },
+        { feePips: 10000, tickSpacing: 200 },
+      ],
+    },
+    {
+      protocol: 'infinity',
+      positionManager: '0x55f4c8aba71a1e923edc303eb4feff14608cc226',
+      startBlock: 47214308,
+      poolManager: '0xa0ffb9c1ce1fe56963b0321b32e7a0302114058b',
+      stateView: '0xa0ffb9c1ce1fe56963b0321b32e7a0302114058b',
+    },
+  ],
+};

@@ -1,0 +1,3 @@
+export * from './listedTokens';
+export * from './networks';
+export * from './types';

@@ -1,0 +1,4 @@
+export * from './callables';
+export * from './ChainCache';
+export * from './ChainReader';
+export * from './PushSender';
