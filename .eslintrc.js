@@ -41,6 +41,7 @@ module.exports = {
   ignorePatterns: ['dist', 'mobile/ios', 'test-results'],
   rules: { curly: 'error' },
   overrides: [
+    { files: ['*.js'], parserOptions: { requireConfigFile: false } },
     {
       files: ['*.ts', '*.tsx', '*.mts'],
       parser: '@typescript-eslint/parser',
