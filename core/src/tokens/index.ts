@@ -1,1 +1,3 @@
-export {};
+export * from './formatTokenUnits';
+export * from './isUnverifiedToken';
+export * from './symbols';
