@@ -1,0 +1,10 @@
+import { createContext } from 'react';
+import { useRequiredContext } from '../utils/useRequiredContext';
+import type { DeviceServices } from './DeviceServices';
+
+export const DeviceContext = createContext<DeviceServices | null>(null);
+DeviceContext.displayName = 'DeviceContext';
+
+export function useDevice(): DeviceServices {
+  return useRequiredContext(DeviceContext);
+}
