@@ -1,1 +1,7 @@
-export {};
+export * from './advanceCheckpoint';
+export {
+  performanceCheckpointSchema,
+  type PerformanceCheckpoint,
+} from './checkpoint';
+export * from './getPositionPerformance';
+export * from './getUnwatchedMs';

@@ -1,0 +1,43 @@
+import type { PositionReading } from '../ports';
+import { getAccruedFees } from '../range';
+import type { PerformanceObservation } from './checkpoint';
+
+/** Aerodrome pays the swap fees of staked liquidity to its voters. */
+export function isEarningFees(reading: PositionReading): boolean {
+  return reading.dex !== 'aerodrome' || reading.stakingAddress === null;
+}
+
+function getIntervalFees(
+  liquidity: bigint,
+  startX128: bigint,
+  endX128: bigint,
+): bigint {
+  // Emptying and refilling a range resets its ticks, which can rewind the counter.
+  const hasRewound = BigInt.asIntN(256, endX128 - startX128) < 0n;
+  return hasRewound ? 0n : getAccruedFees(liquidity, startX128, endX128);
+}
+
+/**
+ * Returns the raw fees earned in one token between two readings. Fee growth is
+ * unaffected by collects and withdrawn principal, and the growth saved at the
+ * last modification separates the old liquidity's share from the new one's.
+ */
+export function getEarnedFees(
+  previous: PerformanceObservation,
+  reading: PositionReading,
+  tokenIndex: 0 | 1,
+): number {
+  const previousX128 = BigInt(previous[`feeGrowthInside${tokenIndex}X128`]);
+  const modifiedX128 = reading[`feeGrowthInside${tokenIndex}LastX128`];
+  const currentX128 = reading[`feeGrowthInside${tokenIndex}X128`];
+  const oldLiquidity = previous.earnsFees ? BigInt(previous.liquidity) : 0n;
+  const newLiquidity = isEarningFees(reading) ? reading.liquidity : 0n;
+
+  if (oldLiquidity === newLiquidity) {
+    return Number(getIntervalFees(newLiquidity, previousX128, currentX128));
+  }
+  return Number(
+    getIntervalFees(oldLiquidity, previousX128, modifiedX128) +
+      getIntervalFees(newLiquidity, modifiedX128, currentX128),
+  );
+}
