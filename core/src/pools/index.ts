@@ -1,1 +1,2 @@
-export {};
+export * from './PoolReader';
+export * from './tokenPrices';

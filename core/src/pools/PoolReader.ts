@@ -1,0 +1,60 @@
+import type { Hex, NetworkId } from '../networks';
+import type { Block, PoolReading, PoolRef, ReadOptions } from '../ports';
+
+/** Both bounds are inclusive. */
+export type BlockRange = { fromBlock: number; toBlock: number };
+
+/** A pool at one block, with the raw token amounts that it holds. */
+export type PoolSnapshot = PoolReading & { reserve0: bigint; reserve1: bigint };
+
+/** The swaps of both directions, measured in raw units of one of the pool's tokens. */
+export type SwapAmounts = {
+  volume: number;
+  /** Net of the protocol's share. Fees paid in the other token count at the swap's own price. */
+  providerFees: number;
+};
+
+export type SwapTotals = {
+  token0: SwapAmounts;
+  token1: SwapAmounts;
+  /** The tick after the last swap. */
+  lastTick: number;
+};
+
+/** Every method rejects when the network is unreachable or has no endpoint. */
+export interface PoolReader {
+  readHeadBlock(network: NetworkId, options?: ReadOptions): Promise<Block>;
+  /** Returns the number of the first block at or after time, which must not exceed head.time. */
+  findFirstBlockAt(
+    network: NetworkId,
+    time: number,
+    head: Block,
+    options?: ReadOptions,
+  ): Promise<number>;
+  /** Tries every pair of listed tokens against the known tiers of every deployment. */
+  findListedPairPools(
+    network: NetworkId,
+    blockNumber: number,
+    options?: ReadOptions,
+  ): Promise<PoolRef[]>;
+  /** Samples the newest Swap logs of range. Each pool is confirmed with its factory or manager. */
+  findTradedPools(
+    network: NetworkId,
+    range: BlockRange,
+    options?: ReadOptions,
+  ): Promise<PoolRef[]>;
+  /** Omits a pool whose read failed. */
+  readPools(
+    network: NetworkId,
+    pools: PoolRef[],
+    blockNumber: number,
+    options?: ReadOptions,
+  ): Promise<PoolSnapshot[]>;
+  /** Keyed by poolAddress, with no entry for a pool without swaps. Rejects unless all of range was read. */
+  readSwapTotals(
+    network: NetworkId,
+    pools: PoolSnapshot[],
+    range: BlockRange,
+    options?: ReadOptions,
+  ): Promise<Map<Hex, SwapTotals>>;
+}
