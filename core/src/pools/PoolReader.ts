@@ -17,8 +17,8 @@ export type SwapAmounts = {
 export type SwapTotals = {
   token0: SwapAmounts;
   token1: SwapAmounts;
-  /** The tick after the last swap. */
-  lastTick: number;
+  /** The tick after the last swap. Null when that swap drained the pool. */
+  lastTick: number | null;
 };
 
 /** Every method rejects when the network is unreachable or has no endpoint. */

@@ -1,0 +1,86 @@
+import { range, uniq } from 'es-toolkit';
+import type { PoolDescriptor } from '../documents';
+
+const WORD_SEPARATOR_PATTERN = /[\s/,|-]+/;
+
+/** The underlying asset within a symbol, so that "eth" finds WETH and "btc" finds cbBTC. */
+const UNDERLYING_ASSET_PATTERN = /(eth|btc|usd|bnb|avax|pol|matic|sol).*/;
+
+const MAX_WORDS_PER_SYMBOL = 2;
+const MAX_SEARCH_WORDS = 2 * MAX_WORDS_PER_SYMBOL;
+/** The length of a token address. A private key is longer. */
+const MAX_SEARCH_WORD_LENGTH = 42;
+
+const MAX_LOGGED_WORDS = 2;
+const MAX_LOGGED_WORD_LENGTH = 12;
+
+/** Part of an address or key, an ENS name or an email address. */
+const IDENTIFYING_WORD_PATTERN = /0x[0-9a-f]|[0-9a-f]{6}|@|\.[a-z]{2}/;
+
+function splitIntoWords(text: string): string[] {
+  return text.toLowerCase().split(WORD_SEPARATOR_PATTERN).filter(Boolean);
+}
+
+function joinIntoKey(words: string[]): string {
+  return [...words].sort().join('/');
+}
+
+function getPrefixes(text: string): string[] {
+  const characters = Array.from(text);
+  return range(characters.length).map(index =>
+    characters.slice(0, index + 1).join(''),
+  );
+}
+
+function getWordPrefixes(word: string): string[] {
+  const underlyingAsset = UNDERLYING_ASSET_PATTERN.exec(word)?.[0] ?? '';
+  return [...getPrefixes(word), ...getPrefixes(underlyingAsset)];
+}
+
+/**
+ * Returns every search key that finds pool. A Firestore query allows one
+ * array-contains filter, so each pair of prefixes is a key of its own.
+ */
+export function getPoolSearchKeys(pool: PoolDescriptor): string[] {
+  const prefixesByWord = [pool.token0Symbol, pool.token1Symbol]
+    .flatMap(symbol => splitIntoWords(symbol).slice(0, MAX_WORDS_PER_SYMBOL))
+    .map(getWordPrefixes);
+  const pairKeys = prefixesByWord.flatMap((prefixes, index) => {
+    const laterPrefixes = prefixesByWord.slice(index + 1).flat();
+    return prefixes.flatMap(first =>
+      laterPrefixes.map(second => joinIntoKey([first, second])),
+    );
+  });
+  return uniq([
+    pool.token0Address,
+    pool.token1Address,
+    ...prefixesByWord.flat(),
+    ...pairKeys,
+  ]);
+}
+
+/**
+ * Returns the key to look up for text, which is empty for blank text.
+ * Returns null for what may be a private key or seed phrase, which must not leave the phone.
+ */
+export function toPoolSearchKey(text: string): string | null {
+  const words = splitIntoWords(text);
+  const isSearchable =
+    words.length <= MAX_SEARCH_WORDS &&
+    words.every(word => word.length <= MAX_SEARCH_WORD_LENGTH);
+  return isSearchable ? joinIntoKey(words.slice(-2)) : null;
+}
+
+/** Returns the normalized term, or null unless text looks like one or two token symbols. */
+export function toLoggableSearchTerm(text: string): string | null {
+  const words = splitIntoWords(text);
+  const isLoggable =
+    words.length > 0 &&
+    words.length <= MAX_LOGGED_WORDS &&
+    words.every(
+      word =>
+        word.length <= MAX_LOGGED_WORD_LENGTH &&
+        !IDENTIFYING_WORD_PATTERN.test(word),
+    );
+  return isLoggable ? words.join(' ') : null;
+}

@@ -1,0 +1,29 @@
+import { groupBy, orderBy } from 'es-toolkit';
+import type { NetworkId } from '../networks';
+import { isPriceReliable } from '../range';
+import type { Pricing } from './derivePricing';
+import type { PoolSnapshot } from './PoolReader';
+import { getTvlUsd } from './poolValues';
+
+export const MAX_POOLS_PER_EXCHANGE = 200;
+
+export type ValuedPool = PoolSnapshot & { tvlUsd: number | null };
+
+/** Keeps each exchange's largest pools, with unknown TVL last. Drained pools are dropped. */
+export function selectLargestPools(
+  network: NetworkId,
+  pricing: Pricing,
+  pools: PoolSnapshot[],
+): ValuedPool[] {
+  const valuedPools = pools
+    .filter(isPriceReliable)
+    .map(pool => ({ ...pool, tvlUsd: getTvlUsd(network, pricing, pool) }));
+  const sortedPools = orderBy(
+    valuedPools,
+    [pool => pool.tvlUsd ?? -1],
+    ['desc'],
+  );
+  return Object.values(groupBy(sortedPools, pool => pool.dex)).flatMap(
+    exchangePools => exchangePools.slice(0, MAX_POOLS_PER_EXCHANGE),
+  );
+}
