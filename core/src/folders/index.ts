@@ -1,1 +1,3 @@
-export {};
+export * from './folderOrder';
+export { planFolderAdditions, planFolderMove } from './itemOrder';
+export * from './membership';

@@ -1,1 +1,7 @@
-export {};
+export * from './buildPositionsCsv';
+export * from './freshness';
+export * from './getPositionPage';
+export * from './getPositionTotals';
+export * from './isHiddenPosition';
+export * from './searchPositions';
+export * from './sortPositions';
