@@ -54,7 +54,7 @@ export function formatTokenAmount(amount: string | null): string {
     return formatCompact(value, 2);
   }
   if (value >= 10) {
-    return formatDecimal(value, 2);
+    return formatDecimal(value, Number.isInteger(value) ? 0 : 2);
   }
   if (value > 0 && value < MIN_DECIMAL_VALUE) {
     return formatExponential(value, 2);

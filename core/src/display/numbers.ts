@@ -67,7 +67,7 @@ export function formatPercent(ratio: number | null): string {
   if (percent >= 100 || percent === 0) {
     return `${formatInteger(percent)}%`;
   }
-  if (percent < 0.01) {
+  if (percent < 0.005) {
     return '<0.01%';
   }
   return `${formatDecimal(percent, percent < 0.1 ? 2 : 1)}%`;
