@@ -1,0 +1,17 @@
+import { datetimeSchema } from '@rangebell/core';
+import type { Firestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import { createConverter } from './converter';
+import { getUserRef } from './users';
+
+const rateLimitConverter = createConverter(
+  z.object({ callCount: z.int(), expiresAt: datetimeSchema }),
+);
+
+/** `users/{userId}/rateLimits/{action}`: the calls made in the window that ends at expiresAt. */
+export function getRateLimitRef(db: Firestore, userId: string, action: string) {
+  return getUserRef(db, userId)
+    .collection('rateLimits')
+    .withConverter(rateLimitConverter)
+    .doc(action);
+}
