@@ -37,3 +37,13 @@ export const tones: Record<Tone, { color: ColorName; fill: string }> = {
   caution: { color: 'caution', fill: colors.cautionFill },
   danger: { color: 'danger', fill: colors.dangerFill },
 };
+
+/** Backgrounds of lettered token avatars. */
+export const avatarFills = [
+  '#30376B',
+  '#17436F',
+  '#5E3F14',
+  '#4B2766',
+  '#14523F',
+  '#63282F',
+] as const;

@@ -8,7 +8,7 @@ export const spacing = {
   xxl: 32,
 } as const;
 
-export const radius = { sm: 6, md: 8, lg: 12, round: 999 } as const;
+export const radius = { sm: 6, md: 8, lg: 12, sheet: 20, round: 999 } as const;
 
 export const sizes = {
   border: 1,
