@@ -7,5 +7,7 @@ export const networkCheckSchema = z.object({
   checkedAt: datetimeSchema,
   blockNumber: z.int(),
   blockTime: datetimeSchema,
+  /** The running total of outage time, which performance figures leave out. */
+  unwatchedMs: z.number().default(0),
 });
 export type NetworkCheck = z.output<typeof networkCheckSchema>;

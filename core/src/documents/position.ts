@@ -60,6 +60,8 @@ export const positionSchema = poolDescriptorSchema.extend({
   /** Closed with nothing left to collect. The app pages these and listens to the rest. */
   archived: z.boolean(),
   burnedAt: datetimeSchema.nullable(),
+  /** True when the last read of this position failed, so its status dates from updatedAt. */
+  stale: z.boolean().default(false),
   alertEnabled: z.boolean(),
   firstSeenAt: datetimeSchema,
   blockNumber: z.int(),

@@ -1,0 +1,2 @@
+export * from './createTestContext';
+export type { OperationCounts } from './operationMeter';

@@ -1,0 +1,80 @@
+import {
+  InterceptingCall,
+  type CallInvocationTransformer,
+  type Interceptor,
+} from '@grpc/grpc-js';
+import type { Firestore } from 'firebase-admin/firestore';
+
+const INDEX_ENTRIES_PER_READ = 1000;
+
+/** The billable parts of Firestore's gRPC responses. */
+type FirestoreResponse = {
+  document?: object;
+  found?: object;
+  missing?: string;
+  writeResults?: object[];
+  result?: { aggregateFields?: Record<string, { integerValue?: string }> };
+};
+
+export type OperationCounts = { readCount: number; writeCount: number };
+
+export type OperationMeter = {
+  measure(action: () => Promise<unknown>): Promise<OperationCounts>;
+};
+
+function countReads(response: FirestoreResponse): number {
+  // An aggregation is billed by its row count, which must be its first field.
+  const rowCount = response.result?.aggregateFields?.aggregate_0?.integerValue;
+  if (rowCount !== undefined) {
+    return Math.ceil(Number(rowCount) / INDEX_ENTRIES_PER_READ);
+  }
+  return response.document || response.found || response.missing ? 1 : 0;
+}
+
+function createCountingInterceptor(totals: OperationCounts): Interceptor {
+  return (options, nextCall) => {
+    // A query without results is billed as one read.
+    const minimumReadCount = /Query$|\/List/.test(
+      options.method_definition.path,
+    )
+      ? 1
+      : 0;
+    let readCount = 0;
+    return new InterceptingCall(nextCall(options), {
+      start: (metadata, _listener, startCall) =>
+        startCall(metadata, {
+          onReceiveMessage(response: FirestoreResponse, next) {
+            readCount += countReads(response);
+            totals.writeCount += response.writeResults?.length ?? 0;
+            next(response);
+          },
+          onReceiveStatus(status, next) {
+            totals.readCount += Math.max(readCount, minimumReadCount);
+            next(status);
+          },
+        }),
+    });
+  };
+}
+
+/** Counts billable operations on the wire. Call it before the first use of db. */
+export function attachOperationMeter(db: Firestore): OperationMeter {
+  const totals: OperationCounts = { readCount: 0, writeCount: 0 };
+  const interceptors = [createCountingInterceptor(totals)];
+  const addInterceptors: CallInvocationTransformer = call => ({
+    ...call,
+    callOptions: { ...call.callOptions, interceptors },
+  });
+  db.settings({ 'grpc.callInvocationTransformer': addInterceptors });
+
+  return {
+    async measure(action) {
+      const before = { ...totals };
+      await action();
+      return {
+        readCount: totals.readCount - before.readCount,
+        writeCount: totals.writeCount - before.writeCount,
+      };
+    },
+  };
+}
