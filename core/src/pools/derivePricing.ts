@@ -14,6 +14,7 @@ import type { TokenPrices } from './tokenPrices';
 const MIN_DEPTH_USD = 2500;
 
 export type Pricing = {
+  network: NetworkId;
   prices: TokenPrices;
   /** The depth of the pool that priced each token. Infinity for a stablecoin. */
   depthsUsd: ReadonlyMap<Address, number>;
@@ -120,5 +121,5 @@ export function derivePricing(
 
   // In ascending order, so that each unlisted token keeps its deepest quote.
   sortBy(getUsdQuotes(rates, prices), ['depthUsd']).forEach(applyQuote);
-  return { prices, depthsUsd };
+  return { network, prices, depthsUsd };
 }

@@ -1,5 +1,5 @@
 import { isNotNil, sum } from 'es-toolkit';
-import { findListedToken, type NetworkId, type Token } from '../networks';
+import { findListedToken, type Token } from '../networks';
 import { isPriceReliable } from '../range';
 import type { Pricing } from './derivePricing';
 import type { PoolSnapshot, SwapTotals } from './PoolReader';
@@ -16,46 +16,47 @@ const DAYS_PER_YEAR = 365;
 export type SwapValues = { volumeUsd: number; feesUsd: number };
 
 function getReserveUsd(
-  network: NetworkId,
   pricing: Pricing,
   token: Token,
   reserve: bigint,
 ): number | null {
   const valueUsd = getUsdValue(pricing.prices, token, reserve);
-  if (valueUsd === null || findListedToken(network, token.address)) {
+  if (valueUsd === null || findListedToken(pricing.network, token.address)) {
     return valueUsd;
   }
-  return Math.min(
-    valueUsd,
-    getDepthUsd(pricing, token) * MAX_UNLISTED_VALUE_PER_DEPTH,
-  );
-}
-
-function getDepthUsd(pricing: Pricing, token: Token): number {
-  return pricing.depthsUsd.get(token.address) ?? 0;
+  const depthUsd = pricing.depthsUsd.get(token.address) ?? 0;
+  return Math.min(valueUsd, depthUsd * MAX_UNLISTED_VALUE_PER_DEPTH);
 }
 
 /** Sums the priced sides. Returns null for a drained pool, and when neither side is priced. */
-export function getTvlUsd(
-  network: NetworkId,
-  pricing: Pricing,
-  pool: PoolSnapshot,
-): number | null {
+export function getTvlUsd(pricing: Pricing, pool: PoolSnapshot): number | null {
   const valuesUsd = [
-    getReserveUsd(network, pricing, pool.token0, pool.reserve0),
-    getReserveUsd(network, pricing, pool.token1, pool.reserve1),
+    getReserveUsd(pricing, pool.token0, pool.reserve0),
+    getReserveUsd(pricing, pool.token1, pool.reserve1),
   ].filter(isNotNil);
   return isPriceReliable(pool) && valuesUsd.length > 0 ? sum(valuesUsd) : null;
 }
 
-/** Values swaps on the side with the deeper price. Returns null when neither side is priced. */
+/** Stablecoins rank highest, then the other listed tokens, then unlisted ones, then unpriced ones. */
+function getTrustRank({ network, prices }: Pricing, token: Token): number {
+  if (!prices.has(token.address)) {
+    return 0;
+  }
+  const listedToken = findListedToken(network, token.address);
+  if (!listedToken) {
+    return 1;
+  }
+  return listedToken.kind === 'stablecoin' ? 3 : 2;
+}
+
+/** Values swaps on the more trusted side. Returns null when neither side is priced. */
 export function getSwapValues(
   pricing: Pricing,
   pool: PoolSnapshot,
   totals: SwapTotals,
 ): SwapValues | null {
   const side =
-    getDepthUsd(pricing, pool.token0) >= getDepthUsd(pricing, pool.token1)
+    getTrustRank(pricing, pool.token0) >= getTrustRank(pricing, pool.token1)
       ? 'token0'
       : 'token1';
   const unitValueUsd = getUsdValue(pricing.prices, pool[side], 1);

@@ -1,5 +1,4 @@
 import { groupBy, orderBy } from 'es-toolkit';
-import type { NetworkId } from '../networks';
 import { isPriceReliable } from '../range';
 import type { Pricing } from './derivePricing';
 import type { PoolSnapshot } from './PoolReader';
@@ -11,13 +10,12 @@ export type ValuedPool = PoolSnapshot & { tvlUsd: number | null };
 
 /** Keeps each exchange's largest pools, with unknown TVL last. Drained pools are dropped. */
 export function selectLargestPools(
-  network: NetworkId,
   pricing: Pricing,
   pools: PoolSnapshot[],
 ): ValuedPool[] {
   const valuedPools = pools
     .filter(isPriceReliable)
-    .map(pool => ({ ...pool, tvlUsd: getTvlUsd(network, pricing, pool) }));
+    .map(pool => ({ ...pool, tvlUsd: getTvlUsd(pricing, pool) }));
   const sortedPools = orderBy(
     valuedPools,
     [pool => pool.tvlUsd ?? -1],
