@@ -2,11 +2,19 @@ import { z } from 'zod';
 import { datetimeSchema } from './fields';
 import { positionStatusSchema } from './position';
 
+/** In descending urgency. */
+export const ALERT_KINDS = [
+  'out_of_range',
+  'near_edge',
+  'back_in_range',
+] as const;
+export type AlertKind = (typeof ALERT_KINDS)[number];
+
 /** `users/{userId}/alertEvents/{eventId}`. Written by the server. */
 export const alertEventSchema = z.object({
   id: z.string(),
   positionId: z.string(),
-  kind: z.enum(['out_of_range', 'back_in_range', 'near_edge']),
+  kind: z.enum(ALERT_KINDS),
   fromStatus: positionStatusSchema,
   toStatus: positionStatusSchema,
   title: z.string(),

@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import {
+  applyZoneChanges,
+  getAlertConditions,
+  isAlertDue,
+  MINUTE_MS,
+  planDelivery,
+  type DeliveryPlan,
+  type User,
+} from '@rangebell/core';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { BackendContext } from '../../context';
+import { getOutboxRef, type Outbox } from '../../db/outboxes';
+import { getUserRef } from '../../db/users';
+import { readAlertSubjects } from './readAlertSubjects';
+
+export const OUTBOX_LEASE_MS = 3 * MINUTE_MS;
+
+/** Keeps the packed states under Firestore's 1 MiB document limit. The oldest are dropped. */
+const MAX_ALERT_STATES = 50_000;
+
+export type OutboxClaim = {
+  userId: string;
+  leaseId: string;
+  plan: DeliveryPlan;
+};
+
+function isClaimable({ dueAt, lease }: Outbox, now: number): boolean {
+  return dueAt !== null && dueAt <= now && (!lease || lease.expiresAt <= now);
+}
+
+async function planOutboxDelivery(
+  db: Firestore,
+  user: User,
+  outbox: Outbox,
+  now: number,
+): Promise<DeliveryPlan> {
+  const conditions = getAlertConditions(user, now);
+  const states = applyZoneChanges(
+    outbox.states ?? [],
+    outbox.changeBatches.flat(),
+  ).slice(-MAX_ALERT_STATES);
+  const duePositionIds = states
+    .filter(state => isAlertDue(state, conditions))
+    .map(state => state.positionId);
+  const subjects = await readAlertSubjects(db, user.id, duePositionIds);
+  return planDelivery(states, subjects, conditions);
+}
+
+/**
+ * Leases a due outbox and decides what to send. Returns null if it is not due or is leased.
+ * Only the outbox is locked: every zone change writes it too, so the positions read here match it.
+ */
+export function claimOutbox(
+  { db, getNow }: BackendContext,
+  userId: string,
+): Promise<OutboxClaim | null> {
+  const outboxRef = getOutboxRef(db, userId);
+  return db.runTransaction(async transaction => {
+    const outbox = (await transaction.get(outboxRef)).data();
+    const now = getNow();
+    if (!outbox || !isClaimable(outbox, now)) {
+      return null;
+    }
+    const user = (await getUserRef(db, userId).get()).data();
+    if (!user) {
+      transaction.delete(outboxRef);
+      return null;
+    }
+    const plan = await planOutboxDelivery(db, user, outbox, now);
+    const lease = { id: randomUUID(), expiresAt: getNow() + OUTBOX_LEASE_MS };
+    transaction.set(outboxRef, {
+      ...outbox,
+      changeBatches: [],
+      states: plan.writeAheadStates,
+      lease,
+      dueAt: lease.expiresAt,
+    });
+    return { userId, leaseId: lease.id, plan };
+  });
+}
