@@ -59,8 +59,8 @@ export function createAuthClient(
   });
 
   async function signOut(): Promise<void> {
-    await services?.auth.signOut();
     await storage.removeItem(STORAGE_KEYS.authUser);
+    await services?.auth.signOut();
     await disconnect();
   }
 

@@ -18,6 +18,7 @@ export const sizes = {
   avatar: 36,
   touchTarget: 44,
   header: 52,
+  tabBar: 54,
 } as const;
 
 export const iconSizes = { xs: 12, sm: 14, md: 16, lg: 18, xl: 22 } as const;

@@ -1,0 +1,101 @@
+.phone {
+  display: flex;
+  height: 100vh;
+  overflow: hidden;
+  user-select: none;
+}
+
+.phone * {
+  scrollbar-width: none;
+}
+
+.phone :is(input, textarea) {
+  outline: none;
+}
+
+/* A multiline TextInput grows with its content on iOS. */
+.phone textarea {
+  field-sizing: content;
+}
+
+/* Inter, where it is installed, is the closest match for the iOS system font. */
+.phone :is([dir], input, textarea),
+.system-dialog {
+  font-family:
+    -apple-system, BlinkMacSystemFont, Inter, system-ui, sans-serif !important;
+}
+
+.phone.phone [data-monospace] {
+  font-family: ui-monospace, Menlo, monospace !important;
+}
+
+/* react-native-safe-area-context reads its insets from this element's padding. */
+body > div[style*='safe-area-inset-top'] {
+  padding-top: 20px !important;
+}
+
+@media (min-height: 700px) {
+  body > div[style*='safe-area-inset-top'] {
+    padding-top: 50px !important;
+    padding-bottom: 34px !important;
+  }
+}
+
+/* FlashList renders every row under `display: none`, so covered screens keep their layout. */
+.phone div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+.refresh-control {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-height: 0;
+}
+
+.system-dialog {
+  width: 270px;
+  padding: 0;
+  border: 0;
+  border-radius: 14px;
+  background: #252528;
+  color: #fff;
+  color-scheme: dark;
+  font-size: 13px;
+  text-align: center;
+
+  &::backdrop {
+    background: rgb(0 0 0 / 50%);
+  }
+
+  h2 {
+    margin: 20px 16px 6px;
+    font-size: 17px;
+  }
+
+  p,
+  input {
+    margin: 0 16px 20px;
+  }
+
+  footer {
+    display: flex;
+    border-top: 1px solid #444;
+  }
+
+  button {
+    flex: 1;
+    height: 44px;
+    border: 0;
+    background: none;
+    color: #5aa9ff;
+    font: inherit;
+    font-size: 17px;
+  }
+
+  button + button {
+    border-left: 1px solid #444;
+    font-weight: 600;
+  }
+}
