@@ -1,1 +1,2 @@
+export * from './buildWidgetSnapshot';
 export * from './types';

@@ -1,0 +1,82 @@
+import { minBy, partition } from 'es-toolkit';
+import { getSafePairName, STATUS_LABELS } from '../display';
+import {
+  ALL_FOLDER_ID,
+  type Folder,
+  type FolderItem,
+  type NetworkCheck,
+  type Position,
+} from '../documents';
+import { getFolderPositions } from '../folders';
+import { getFolderLink } from '../links';
+import { NETWORKS } from '../networks';
+import { getStatusCheckedAt, STALE_AFTER_MS } from '../positions';
+import type { WidgetRow, WidgetSnapshot } from './types';
+
+/** The row count of the large widget. */
+export const MAX_WIDGET_ROWS = 10;
+
+export type WidgetSource = {
+  /** May include positions that are not in the folder. */
+  positions: readonly Position[];
+  items: readonly FolderItem[];
+  networkChecks: readonly NetworkCheck[];
+  /** The number of closed positions that exist but are not in positions. */
+  unloadedClosedCount?: number;
+};
+
+export function isClosedFolder(folder: Folder | null): boolean {
+  return folder?.kind === 'by_status' && folder.ruleValue === 'closed';
+}
+
+function buildRow(position: Position): WidgetRow {
+  return {
+    positionId: position.id,
+    pairName: getSafePairName(position),
+    networkName: NETWORKS[position.network].name,
+    status: position.status,
+    statusLabel: STATUS_LABELS[position.status],
+  };
+}
+
+function getOldestCheckTime(
+  members: readonly Position[],
+  networkChecks: readonly NetworkCheck[],
+): number | null {
+  // A position on any network could join an empty folder, such as "Out of range".
+  const subjects =
+    members.length > 0
+      ? members
+      : networkChecks.map(({ network }) => ({ network, updatedAt: 0 }));
+  const checkTimes = subjects.map(subject =>
+    getStatusCheckedAt(subject, networkChecks),
+  );
+  return minBy(checkTimes, checkTime => checkTime) ?? null;
+}
+
+/** The app and the server both call this. A null folder is the built-in "All" list. */
+export function buildWidgetSnapshot(
+  folder: Folder | null,
+  { positions, items, networkChecks, unloadedClosedCount = 0 }: WidgetSource,
+): WidgetSnapshot {
+  const folderId = folder?.id ?? ALL_FOLDER_ID;
+  const showsClosed = isClosedFolder(folder);
+  const members = getFolderPositions(folder, positions, items).filter(
+    position => showsClosed || position.status !== 'closed',
+  );
+  const [outOfRange, others] = partition(
+    members,
+    position => position.status === 'out_of_range',
+  );
+  const checkedAt = getOldestCheckTime(members, networkChecks);
+  return {
+    folderId,
+    folderName: folder?.name ?? 'All',
+    link: getFolderLink(folderId),
+    positionCount: members.length + (showsClosed ? unloadedClosedCount : 0),
+    outOfRangeCount: outOfRange.length,
+    rows: [...outOfRange, ...others].slice(0, MAX_WIDGET_ROWS).map(buildRow),
+    checkedAt,
+    staleAt: checkedAt === null ? null : checkedAt + STALE_AFTER_MS,
+  };
+}
