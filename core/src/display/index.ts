@@ -1,5 +1,6 @@
 export * from './addresses';
 export * from './amounts';
+export * from './chartView';
 export * from './labels';
 export {
   formatCount,

@@ -25,11 +25,6 @@ const DIGITS_BY_PRECISION: Record<PricePrecision, Digits> = {
   long: { significant: 5, minFraction: 2 },
 };
 
-/** Converts a pool tick to one that rises with the displayed price. */
-export function toDisplayTick(tick: number, pair: TokenPair): number {
-  return pair.isInverted ? -tick : tick;
-}
-
 /** Returns quote per base, or null when a token's decimals are unknown. */
 export function getPriceAtTick(tick: number, pair: TokenPair): number | null {
   const { base, quote } = pair;
@@ -37,7 +32,7 @@ export function getPriceAtTick(tick: number, pair: TokenPair): number | null {
     return null;
   }
   return (
-    TICK_BASE ** toDisplayTick(tick, pair) *
+    TICK_BASE ** (pair.isInverted ? -tick : tick) *
     10 ** (base.decimals - quote.decimals)
   );
 }

@@ -16,6 +16,7 @@ function buildChecks(
     checkedAt: NOW,
     blockNumber: 1,
     blockTime: NOW,
+    unwatchedMs: 0,
     ...(network === 'base' && baseOverrides),
   }));
 }
@@ -24,6 +25,11 @@ describe('getStatusCheckedAt', () => {
   test('a later check confirms the status of an unchanged position', () => {
     const position = buildPosition({ updatedAt: HOUR_AGO });
     expect(getStatusCheckedAt(position, buildChecks())).toBe(NOW);
+  });
+
+  test('a check does not confirm a position whose own read failed', () => {
+    const position = buildPosition({ updatedAt: HOUR_AGO, stale: true });
+    expect(getStatusCheckedAt(position, buildChecks())).toBe(HOUR_AGO);
   });
 
   test('without a check the status is as old as the figures', () => {

@@ -9,6 +9,13 @@ export function isStale(time: number, now: number): boolean {
   return now - time > STALE_AFTER_MS;
 }
 
+/** An archived position is never read again, so its figures do not age. */
+export function hasStaleFigures(position: Position, now: number): boolean {
+  return (
+    !position.archived && (position.stale || isStale(position.updatedAt, now))
+  );
+}
+
 /** Returns 0 for a network that was never checked. */
 function getNetworkCheckedAt(
   network: NetworkId,
@@ -21,13 +28,15 @@ function getNetworkCheckedAt(
 
 /** Checks rewrite no unchanged position, so a status can be newer than its figures. */
 export function getStatusCheckedAt(
-  position: Pick<Position, 'network' | 'updatedAt'>,
+  position: Pick<Position, 'network' | 'updatedAt' | 'stale'>,
   checks: readonly NetworkCheck[],
 ): number {
-  return Math.max(
-    position.updatedAt,
-    getNetworkCheckedAt(position.network, checks),
-  );
+  return position.stale
+    ? position.updatedAt
+    : Math.max(
+        position.updatedAt,
+        getNetworkCheckedAt(position.network, checks),
+      );
 }
 
 /** Returns the networks that a wallet's last scan could not reach, or whose check is overdue. */

@@ -4,6 +4,7 @@ export const colors = {
   tile: '#191B22',
   border: '#2A2D33',
   backdrop: '#000000',
+  inactiveRange: '#5C656C',
   switchThumb: '#FFFFFF',
 
   textPrimary: '#F4F7F8',
@@ -38,12 +39,12 @@ export const tones: Record<Tone, { color: ColorName; fill: string }> = {
   danger: { color: 'danger', fill: colors.dangerFill },
 };
 
-/** Backgrounds of lettered token avatars. */
-export const avatarFills = [
-  '#30376B',
-  '#17436F',
-  '#5E3F14',
-  '#4B2766',
-  '#14523F',
-  '#63282F',
-] as const;
+/** Backgrounds of lettered token avatars, by token kind. */
+export const tokenFills = {
+  stablecoin: '#17436F',
+  bitcoin: '#5E3F14',
+  ether: '#30376B',
+  native: '#14523F',
+  other: '#4B2766',
+  unlisted: colors.border,
+} as const;

@@ -14,10 +14,12 @@ export const sizes = {
   border: 1,
   indicator: 2,
   track: 4,
+  tokenAvatar: 28,
   chip: 32,
   avatar: 36,
   touchTarget: 44,
   header: 52,
+  chart: 104,
   tabBar: 54,
 } as const;
 

@@ -1,0 +1,59 @@
+import { positionSchema, type Position } from '@rangebell/core';
+import {
+  doc,
+  getDocsFromServer,
+  query,
+  updateDoc,
+  where,
+  type QueryConstraint,
+} from 'firebase/firestore';
+import type { Session } from './firebase';
+import { listenToDocument, listenToQuery, type Observer } from './listeners';
+import { getUserCollection } from './paths';
+
+function getPositionDocument(session: Session, positionId: string) {
+  return doc(getUserCollection(session, 'positions'), positionId);
+}
+
+export function listenToActivePositions(
+  session: Session,
+  observer: Observer<Position[]>,
+) {
+  return listenToQuery(
+    query(
+      getUserCollection(session, 'positions'),
+      where('archived', '==', false),
+    ),
+    positionSchema,
+    observer,
+  );
+}
+
+export function listenToPosition(
+  session: Session,
+  positionId: string,
+  observer: Observer<Position | null>,
+) {
+  return listenToDocument(
+    getPositionDocument(session, positionId),
+    positionSchema,
+    observer,
+  );
+}
+
+export async function fetchPositions(
+  session: Session,
+  constraints: QueryConstraint[] = [],
+): Promise<Position[]> {
+  const snapshot = await getDocsFromServer(
+    query(getUserCollection(session, 'positions'), ...constraints),
+  );
+  return snapshot.docs.map(document => positionSchema.parse(document.data()));
+}
+
+export function updatePositionAlert(
+  session: Session,
+  { id, alertEnabled }: Pick<Position, 'id' | 'alertEnabled'>,
+): Promise<void> {
+  return updateDoc(getPositionDocument(session, id), { alertEnabled });
+}
