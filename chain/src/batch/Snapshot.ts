@@ -1,0 +1,149 @@
+import type { Address, Hex, NetworkId } from '@rangebell/core';
+import pLimit from 'p-limit';
+import { numberToHex } from 'viem';
+import type { z } from 'zod';
+import type { RpcClient } from '../rpc/RpcClient';
+import { isSplittableError } from '../rpc/RpcError';
+import { hexSchema } from '../rpc/schemas';
+import {
+  planBatches,
+  type Batch,
+  type Call,
+  type CallResult,
+  type Word,
+} from './Batch';
+import type { View } from './defineView';
+
+const MAX_CONCURRENT_ETH_CALLS = 32;
+
+type QueuedCall = Call & {
+  resolve(result: CallResult<unknown>): void;
+  reject(error: unknown): void;
+};
+
+/**
+ * Contract state at one block. Calls made in the same turn of the event loop
+ * share a round trip, so start independent calls together and await them with
+ * Promise.all. A provider failure rejects; it never becomes a call's result.
+ */
+export class Snapshot {
+  readonly client: RpcClient;
+  readonly network: NetworkId;
+  readonly blockNumber: number;
+  readonly signal?: AbortSignal;
+  private readonly limitConcurrency = pLimit(MAX_CONCURRENT_ETH_CALLS);
+  private readonly readsByView = new Map<
+    View<unknown>,
+    Map<string, Promise<unknown>>
+  >();
+  private queuesByView = new Map<View<unknown>, QueuedCall[]>();
+  /** Falls when the provider refuses a batch. */
+  private maxBatchCallCount = Infinity;
+
+  constructor(client: RpcClient, blockNumber: number, signal?: AbortSignal) {
+    this.client = client;
+    this.network = client.network;
+    this.blockNumber = blockNumber;
+    this.signal = signal;
+  }
+
+  /** Returns the call's status with its value. */
+  call<Value>(
+    view: View<Value>,
+    target: Address,
+    ...args: Word[]
+  ): Promise<CallResult<Value>> {
+    if (this.queuesByView.size === 0) {
+      setImmediate(() => this.flushQueues());
+    }
+    const queue = this.queuesByView.get(view) ?? [];
+    this.queuesByView.set(view, queue);
+    return new Promise((resolve, reject) => {
+      queue.push({ view, target, args, resolve, reject });
+    });
+  }
+
+  /** Returns null unless the call succeeds. Identical reads are sent once. */
+  read<Value>(
+    view: View<Value>,
+    target: Address,
+    ...args: Word[]
+  ): Promise<Value | null> {
+    const reads = this.readsByView.get(view) ?? new Map();
+    this.readsByView.set(view, reads);
+    const key = `${target}:${args.join()}`;
+    if (!reads.has(key)) {
+      reads.set(
+        key,
+        this.call(view, target, ...args).then(result => result.value),
+      );
+    }
+    return reads.get(key);
+  }
+
+  /** Sends a plain eth_call, for return data of unknown length. Rejects when it reverts. */
+  callDirectly(target: Address, data: Hex): Promise<Hex> {
+    return this.sendEthCall({ to: target, data }, hexSchema, true);
+  }
+
+  /** Settles all calls together, so that their follow-up calls share the next round trip. */
+  private async flushQueues(): Promise<void> {
+    const calls = [...this.queuesByView.values()].flat();
+    this.queuesByView = new Map();
+    try {
+      const results = await this.executeCalls(calls);
+      results.forEach((result, index) => calls[index]?.resolve(result));
+    } catch (error) {
+      calls.forEach(call => call.reject(error));
+    }
+  }
+
+  private async executeCalls(calls: Call[]): Promise<CallResult<unknown>[]> {
+    const batches = planBatches(calls, this.maxBatchCallCount);
+    const results = await Promise.all(
+      batches.map(async batch => {
+        const head = await this.executePrefix(batch, batches.length > 1);
+        const tail = await this.executeCalls(batch.calls.slice(head.length));
+        return head.concat(tail);
+      }),
+    );
+    return results.flat();
+  }
+
+  /** Returns results for as many leading calls as the provider's limits allow, and at least one. */
+  private async executePrefix(
+    batch: Batch,
+    isBatchable: boolean,
+  ): Promise<CallResult<unknown>[]> {
+    try {
+      return await this.sendEthCall(
+        { data: batch.encodeRequest() },
+        hexSchema.transform(response => batch.decodeResponse(response)),
+        isBatchable,
+      );
+    } catch (error) {
+      if (!isSplittableError(error) || batch.calls.length === 1) {
+        throw error;
+      }
+      const halfCount = Math.ceil(batch.calls.length / 2);
+      this.maxBatchCallCount = Math.min(this.maxBatchCallCount, halfCount);
+      return this.executeCalls(batch.calls.slice(0, this.maxBatchCallCount));
+    }
+  }
+
+  private sendEthCall<Result>(
+    transaction: { to?: Address; data: string },
+    resultSchema: z.ZodType<Result>,
+    isBatchable: boolean,
+  ): Promise<Result> {
+    return this.limitConcurrency(() =>
+      this.client.request({
+        method: 'eth_call',
+        params: [transaction, numberToHex(this.blockNumber)],
+        resultSchema,
+        signal: this.signal,
+        isBatchable,
+      }),
+    );
+  }
+}

@@ -1,0 +1,42 @@
+import type { Address, Hex, TickRange } from '@rangebell/core';
+
+/** The facts about a position that never change. */
+export type PositionLocation = TickRange & { poolAddress: Hex };
+
+/** One fee growth counter per token. */
+export type FeeGrowth = { growth0X128: bigint; growth1X128: bigint };
+
+/** Its fee growth is that inside the range when the position was last modified. */
+export type PositionState = FeeGrowth & {
+  liquidity: bigint;
+  tokensOwed0: bigint;
+  tokensOwed1: bigint;
+};
+
+export type PoolState = {
+  token0: Address;
+  token1: Address;
+  feePips: number;
+  dynamicFee: boolean;
+  tickSpacing: number;
+  currentTick: number;
+  sqrtPriceX96: bigint;
+  activeLiquidity: bigint;
+};
+
+/** One deployment's contracts at one block. A method returns null when a contract does not answer. */
+export interface ProtocolAdapter {
+  locatePosition(tokenId: bigint): Promise<PositionLocation | null>;
+  readLiquidity(tokenId: bigint): Promise<bigint | null>;
+  readPositionState(
+    tokenId: bigint,
+    location: PositionLocation,
+  ): Promise<PositionState | null>;
+  readCurrentTick(poolAddress: Hex): Promise<number | null>;
+  readPoolState(poolAddress: Hex): Promise<PoolState | null>;
+  readFeeGrowthGlobal(poolAddress: Hex): Promise<FeeGrowth | null>;
+  readFeeGrowthOutside(
+    poolAddress: Hex,
+    tick: number,
+  ): Promise<FeeGrowth | null>;
+}

@@ -1,0 +1,137 @@
+import {
+  MINUTE_MS,
+  NETWORKS,
+  type Block,
+  type NetworkId,
+} from '@rangebell/core';
+import { delay, mapValues, random } from 'es-toolkit';
+import { numberToHex } from 'viem';
+import { RpcEndpoint, type RpcRequest } from './RpcEndpoint';
+import { isSplittableError, RpcError, type RpcErrorKind } from './RpcError';
+import { getRpcUrlVariable, type RpcUrls } from './rpcUrls';
+import { blockSchema } from './schemas';
+
+/** Attempts per endpoint. A kind that is absent gets one. */
+const MAX_ATTEMPTS_BY_KIND: Partial<Record<RpcErrorKind, number>> = {
+  rate_limited: 7,
+  unavailable: 3,
+  missing_block: 3,
+  rejected: 2,
+};
+const FIRST_BACKOFF_MS = 100;
+/** An older head block means that the node is lagging or frozen. */
+const MAX_HEAD_AGE_MS = MINUTE_MS;
+
+function createBlockRequest(
+  blockTag: string,
+  signal?: AbortSignal,
+): RpcRequest<Block> {
+  return {
+    method: 'eth_getBlockByNumber',
+    params: [blockTag, false],
+    resultSchema: blockSchema,
+    signal,
+  };
+}
+
+/** One network's endpoints, with failover and exponential backoff. */
+export class RpcClient {
+  readonly network: NetworkId;
+  /** The endpoint that answered last comes first. */
+  private endpoints: RpcEndpoint[];
+  private highestBlockNumber = 0;
+
+  constructor(network: NetworkId, urls: string[]) {
+    this.network = network;
+    this.endpoints = urls.map(
+      (url, index) => new RpcEndpoint(network, url, index),
+    );
+  }
+
+  async request<Result>(request: RpcRequest<Result>): Promise<Result> {
+    const remainingEndpoints = new Set(this.endpoints);
+    const finalErrors: RpcError[] = [];
+    for (let attempt = 1; remainingEndpoints.size > 0; attempt++) {
+      if (attempt > 1) {
+        const backoffMs = FIRST_BACKOFF_MS * 2 ** (attempt - 2);
+        await delay(backoffMs * random(1, 1.5), { signal: request.signal });
+      }
+      for (const endpoint of remainingEndpoints) {
+        try {
+          const result = await endpoint.request(request);
+          this.preferEndpoint(endpoint);
+          return result;
+        } catch (error) {
+          if (!(error instanceof RpcError)) {
+            throw error;
+          }
+          if (attempt >= (MAX_ATTEMPTS_BY_KIND[error.kind] ?? 1)) {
+            remainingEndpoints.delete(endpoint);
+            finalErrors.push(error);
+          }
+        }
+      }
+      // A smaller request to a live endpoint beats waiting for a failing one.
+      if (finalErrors.some(isSplittableError)) {
+        break;
+      }
+    }
+    throw this.selectError(finalErrors);
+  }
+
+  readBlock(blockNumber: number, signal?: AbortSignal): Promise<Block> {
+    return this.request(createBlockRequest(numberToHex(blockNumber), signal));
+  }
+
+  /**
+   * Fails over from an endpoint whose head is stale. When every head is stale,
+   * returns the newest one, and its time tells the caller how old the data is.
+   */
+  async readHeadBlock(signal?: AbortSignal): Promise<Block> {
+    const request = createBlockRequest('latest', signal);
+    let head = await this.request(request);
+    for (const endpoint of this.endpoints.slice(1)) {
+      if (!this.isStale(head)) {
+        break;
+      }
+      const otherHead = await endpoint.request(request).catch(() => null);
+      if (otherHead && otherHead.number > head.number) {
+        head = otherHead;
+        this.preferEndpoint(endpoint);
+      }
+    }
+    this.highestBlockNumber = Math.max(this.highestBlockNumber, head.number);
+    return head;
+  }
+
+  private isStale(head: Block): boolean {
+    return (
+      head.number < this.highestBlockNumber ||
+      Date.now() - head.time > MAX_HEAD_AGE_MS
+    );
+  }
+
+  private preferEndpoint(preferred: RpcEndpoint): void {
+    this.endpoints = [...new Set([preferred, ...this.endpoints])];
+  }
+
+  /** Prefers an error about the request, which the caller can act on, to one about an endpoint. */
+  private selectError(errors: RpcError[]): RpcError {
+    return (
+      errors.find(isSplittableError) ??
+      errors.find(({ kind }) => ['reverted', 'missing_block'].includes(kind)) ??
+      errors[0] ??
+      new RpcError('not_configured', getRpcUrlVariable(this.network))
+    );
+  }
+}
+
+export type RpcClients = Record<NetworkId, RpcClient>;
+
+/** The client of a network without a URL rejects every request. */
+export function createRpcClients(urls: RpcUrls): RpcClients {
+  return mapValues(
+    NETWORKS,
+    (_, network) => new RpcClient(network, urls[network] ?? []),
+  );
+}
