@@ -55,7 +55,8 @@ export type V3Deployment = BaseDeployment & {
 export type AerodromeDeployment = BaseDeployment & {
   protocol: 'slipstream' | 'aero';
   factory: Address;
-  poolImplementation: Address;
+  /** The token that its gauges pay. */
+  rewardToken: Address;
   tickSpacings: number[];
 };
 

@@ -133,7 +133,7 @@ export const arbitrum: Network = {
       positionManager: '0x4857db576ee0e45f10525ec59527bfd10beec60b',
       startBlock: 515450473,
       factory: '0x88a60ee77392577c355c0acb2a8d476d5a4ec03a',
-      poolImplementation: '0x1642634c8cb1c9f1b84c9a1a08534f8c3f4e89f8',
+      rewardToken: '0x436a085b2751cb87db270ffa66f8d698f87bec82',
       tickSpacings: [1, 10, 50, 100, 150, 200, 250],
     },
     {

@@ -149,7 +149,7 @@ export const base: Network = {
       positionManager: '0x4857db576ee0e45f10525ec59527bfd10beec60b',
       startBlock: 52881649,
       factory: '0x9cb220581b91b0c83223012fe69688b92ad07a76',
-      poolImplementation: '0x1642634c8cb1c9f1b84c9a1a08534f8c3f4e89f8',
+      rewardToken: '0x3f5bf3edac59d650d8fdf9657a71f2f904a3a4ee',
       tickSpacings: [1, 10, 50, 100, 150, 200, 250],
     },
     {
@@ -157,7 +157,7 @@ export const base: Network = {
       positionManager: '0xe1f8cd9ac4e4a65f54f38a5cdafca44f6dd68b53',
       startBlock: 44394724,
       factory: '0xf8f2eb4940cfe7d13603dddd87f123820fc061ef',
-      poolImplementation: '0xc770898522d2a9c8da7a10d63989b6b58305b665',
+      rewardToken: '0x940181a94a35a4569e4529a3cdfb74e38fd98631',
       tickSpacings: [1, 10, 50, 100, 200, 500, 2000],
     },
     {
@@ -165,7 +165,7 @@ export const base: Network = {
       positionManager: '0xa990c6a764b73bf43cee5bb40339c3322fb9d55f',
       startBlock: 36953918,
       factory: '0xade65c38cd4849adba595a4323a8c7ddfe89716a',
-      poolImplementation: '0x942e97a4c6fdc38b4cd1c0298d37d81fdd8e5a16',
+      rewardToken: '0x940181a94a35a4569e4529a3cdfb74e38fd98631',
       tickSpacings: [1, 10, 50, 100, 200, 500, 2000],
     },
     {
@@ -173,7 +173,7 @@ export const base: Network = {
       positionManager: '0x827922686190790b37229fd06084350e74485b72',
       startBlock: 13843704,
       factory: '0x5e7bb104d84c7cb9b682aac2f3d509f5f406809a',
-      poolImplementation: '0xec8e5342b19977b4ef8892e02d8daecfa1315831',
+      rewardToken: '0x940181a94a35a4569e4529a3cdfb74e38fd98631',
       tickSpacings: [1, 10, 50, 100, 200, 2000],
     },
     {

@@ -152,7 +152,7 @@ export const ethereum: Network = {
       positionManager: '0x4857db576ee0e45f10525ec59527bfd10beec60b',
       startBlock: 26206676,
       factory: '0xf4fd2e6c5b60c5b365cd1b96dd6245e6d60414c2',
-      poolImplementation: '0x1642634c8cb1c9f1b84c9a1a08534f8c3f4e89f8',
+      rewardToken: '0x9e148c5716b5aadcfd3b71ceae9ee7a9e22c29e2',
       tickSpacings: [1, 10, 50, 100, 150, 200, 250],
     },
     {

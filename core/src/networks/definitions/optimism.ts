@@ -133,7 +133,7 @@ export const optimism: Network = {
       positionManager: '0x4857db576ee0e45f10525ec59527bfd10beec60b',
       startBlock: 158287133,
       factory: '0xfeab42d90055db3a0616249f76b6002d72266778',
-      poolImplementation: '0x1642634c8cb1c9f1b84c9a1a08534f8c3f4e89f8',
+      rewardToken: '0xbdeaea5205d16f34cb40038052d91235d87b4c54',
       tickSpacings: [1, 10, 50, 100, 150, 200, 250],
     },
   ],
