@@ -1,4 +1,5 @@
 export * from './derivePricing';
+export * from './getPoolExplorerUrl';
 export * from './hours';
 export * from './mergePricePoints';
 export * from './poolDocument';
@@ -7,5 +8,6 @@ export * from './PoolReader';
 export * from './poolSearch';
 export * from './poolValues';
 export * from './selectLargestPools';
+export * from './sumLiquidityAmounts';
 export * from './swapLedger';
 export * from './tokenPrices';

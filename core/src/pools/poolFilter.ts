@@ -1,10 +1,12 @@
+import { orderBy, uniq } from 'es-toolkit';
+import type { Pool } from '../documents';
 import type { DexId, NetworkId } from '../networks';
+import { getPoolSearchKeys } from './poolSearch';
 
 /** Pools with a lower or unknown TVL are hidden by default. */
 export const SMALL_POOL_TVL_USD = 10_000;
 
-export const POOL_SORT_FIELDS = ['tvlUsd', 'volume24hUsd', 'feeApr'] as const;
-export type PoolSortField = (typeof POOL_SORT_FIELDS)[number];
+export type PoolSortField = 'tvlUsd' | 'volume24hUsd' | 'feeApr';
 
 export type PoolFilter = {
   network: NetworkId | null;
@@ -22,3 +24,27 @@ export const DEFAULT_POOL_FILTER: PoolFilter = {
   includeSmallPools: false,
   sortField: 'tvlUsd',
 };
+
+/** Each field sorts in descending order with unknown values last. TVL breaks ties. */
+export function getPoolSortFields(filter: PoolFilter): PoolSortField[] {
+  return uniq([filter.sortField, 'tvlUsd']);
+}
+
+function matchesFilter(pool: Pool, filter: PoolFilter): boolean {
+  const { network, dex, searchKey, includeSmallPools } = filter;
+  return (
+    (network === null || pool.network === network) &&
+    (dex === null || pool.dex === dex) &&
+    (includeSmallPools || (pool.tvlUsd ?? 0) >= SMALL_POOL_TVL_USD) &&
+    (searchKey === '' || getPoolSearchKeys(pool).includes(searchKey))
+  );
+}
+
+/** Applies filter to pools in memory, as the Firestore query does to the whole cache. */
+export function filterPools(pools: Pool[], filter: PoolFilter): Pool[] {
+  return orderBy(
+    pools.filter(pool => matchesFilter(pool, filter)),
+    getPoolSortFields(filter).map(field => (pool: Pool) => pool[field] ?? -1),
+    ['desc'],
+  );
+}

@@ -11,6 +11,9 @@ const MAX_SEARCH_WORDS = 2 * MAX_WORDS_PER_SYMBOL;
 /** The length of a token address. A private key is longer. */
 const MAX_SEARCH_WORD_LENGTH = 42;
 
+/** No pool has a key that consists of a separator. */
+const UNMATCHABLE_KEY = '/';
+
 const MAX_LOGGED_WORDS = 2;
 const MAX_LOGGED_WORD_LENGTH = 12;
 
@@ -60,15 +63,15 @@ export function getPoolSearchKeys(pool: PoolDescriptor): string[] {
 }
 
 /**
- * Returns the key to look up for text, which is empty for blank text.
- * Returns null for what may be a private key or seed phrase, which must not leave the phone.
+ * Returns the key to look up for text, which is empty for blank text. What may
+ * be a private key or seed phrase is replaced, so that it never leaves the phone.
  */
-export function toPoolSearchKey(text: string): string | null {
+export function toPoolSearchKey(text: string): string {
   const words = splitIntoWords(text);
   const isSearchable =
     words.length <= MAX_SEARCH_WORDS &&
     words.every(word => word.length <= MAX_SEARCH_WORD_LENGTH);
-  return isSearchable ? joinIntoKey(words.slice(-2)) : null;
+  return isSearchable ? joinIntoKey(words.slice(-2)) : UNMATCHABLE_KEY;
 }
 
 /** Returns the normalized term, or null unless text looks like one or two token symbols. */

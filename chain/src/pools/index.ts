@@ -1,0 +1,1 @@
+export { createPoolReader } from './createPoolReader';
