@@ -1,1 +1,5 @@
-export {};
+export * from './formFields';
+export * from './isPossibleSecret';
+export * from './parseAddressInput';
+export * from './planWalletImport';
+export * from './walletList';

@@ -1,0 +1,93 @@
+import { toChecksumAddress } from '../display';
+import { MAX_WALLET_LABEL_LENGTH, type Wallet } from '../documents';
+import type { Address } from '../networks';
+import {
+  removeInvisibleCharacters,
+  trimInvisibleCharacters,
+} from './invisibleCharacters';
+import { isPossibleSecret } from './isPossibleSecret';
+import { parseAddressInput } from './parseAddressInput';
+
+export type WalletLineError =
+  'invalid' | 'possible_secret' | 'label_too_long' | 'several_wallets';
+
+type WalletEntry =
+  | { kind: 'address'; address: Address; label: string | null }
+  | { kind: 'ens_name'; name: string; label: string | null }
+  | { kind: 'rejected'; error: WalletLineError };
+
+/** text is the line as typed, or empty when it may be a secret. */
+export type WalletLine = WalletEntry & { lineNumber: number; text: string };
+
+const LINE_BREAK_PATTERN = /\r\n|[\r\n\u2028\u2029]/;
+
+/** Spreadsheets may quote either cell, and add empty cells on both sides. */
+const LINE_PATTERN = /^"?([^\s,;"]+)"?(?:[\s,;]+(.*))?$/;
+const EMPTY_CELLS_PATTERN = /^[\s,;]+|[\s,;]+$/g;
+const NEEDS_QUOTES_PATTERN = /^[,;"]|[,;]$/;
+
+function parseLabel(cell: string): string | null {
+  const quotedText = /^"(.*)"$/.exec(cell)?.[1];
+  return (
+    trimInvisibleCharacters(quotedText?.replace(/""/g, '"') ?? cell) || null
+  );
+}
+
+function parseEntry(text: string): WalletEntry {
+  const [, walletCell = '', labelCell = ''] = LINE_PATTERN.exec(text) ?? [];
+  const input = parseAddressInput(walletCell);
+  if (input.kind === 'invalid' || input.kind === 'possible_secret') {
+    return { kind: 'rejected', error: input.kind };
+  }
+  const label = parseLabel(labelCell);
+  // An ENS name is a common label for an address, but not for another name.
+  const labelKind = parseAddressInput(label?.split(/[\s,;]/)[0] ?? '').kind;
+  if (labelKind === 'address' || labelKind === input.kind) {
+    return { kind: 'rejected', error: 'several_wallets' };
+  }
+  if (label !== null && label.length > MAX_WALLET_LABEL_LENGTH) {
+    return { kind: 'rejected', error: 'label_too_long' };
+  }
+  return { ...input, label };
+}
+
+function createSecretLine(lineNumber: number): WalletLine {
+  return { kind: 'rejected', error: 'possible_secret', lineNumber, text: '' };
+}
+
+/** Parses one wallet a line, with an optional label after a comma, semicolon, tab or space. */
+export function parseWalletList(list: string): WalletLine[] {
+  const lines = list.split(LINE_BREAK_PATTERN).flatMap((rawText, index) => {
+    const lineNumber = index + 1;
+    const text = trimInvisibleCharacters(rawText).replace(
+      EMPTY_CELLS_PATTERN,
+      '',
+    );
+    if (isPossibleSecret(removeInvisibleCharacters(text))) {
+      return createSecretLine(lineNumber);
+    }
+    return text === '' ? [] : { ...parseEntry(text), lineNumber, text };
+  });
+
+  // A recovery phrase may be written with one word on each line.
+  const isPhrase =
+    lines.every(line => line.kind === 'rejected') && isPossibleSecret(list);
+  return isPhrase ? [createSecretLine(1)] : lines;
+}
+
+/** The inverse of parseWalletList. */
+export function formatWalletList(
+  wallets: readonly Pick<Wallet, 'address' | 'label'>[],
+): string {
+  return wallets
+    .map(({ address, label }) => {
+      if (label === null) {
+        return toChecksumAddress(address);
+      }
+      const labelCell = NEEDS_QUOTES_PATTERN.test(label)
+        ? `"${label.replace(/"/g, '""')}"`
+        : label;
+      return `${toChecksumAddress(address)}, ${labelCell}`;
+    })
+    .join('\n');
+}
