@@ -1,0 +1,39 @@
+import { MINUTE_MS, NETWORK_IDS, networkIdSchema } from '@rangebell/core';
+import { logger } from 'firebase-functions';
+import { z } from 'zod';
+import type { GetContext } from '../context';
+import { refreshNetworkPools } from '../services/pools/refreshNetworkPools';
+import { defineTask, type Task } from '../taskQueue';
+
+export const POOL_REFRESH_PERIOD_MINUTES = 15;
+
+const payloadSchema = z.object({
+  network: networkIdSchema,
+  enqueuedAt: z.number(),
+});
+
+export const refreshNetworkPoolsTask: Task<z.output<typeof payloadSchema>> = {
+  name: 'refreshNetworkPools',
+  payloadSchema,
+  options: {
+    memory: '512MiB',
+    concurrency: 1,
+    maxInstances: NETWORK_IDS.length,
+    timeoutSeconds: 720,
+    // The next scheduled run resumes from the stored cursors.
+    retryConfig: { maxAttempts: 1 },
+  },
+  async run(context, { network, enqueuedAt }) {
+    const startedAt = context.getNow();
+    if (startedAt - enqueuedAt > POOL_REFRESH_PERIOD_MINUTES * MINUTE_MS) {
+      return;
+    }
+    const counts = await refreshNetworkPools(context, network);
+    const durationMs = context.getNow() - startedAt;
+    logger.info('Pools refreshed', { network, ...counts, durationMs });
+  },
+};
+
+export function defineRefreshNetworkPools(getContext: GetContext) {
+  return defineTask(getContext, refreshNetworkPoolsTask);
+}
