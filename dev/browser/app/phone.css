@@ -18,15 +18,27 @@
   field-sizing: content;
 }
 
-/* Inter, where it is installed, is the closest match for the iOS system font. */
-.phone :is([dir], input, textarea),
-.system-dialog {
-  font-family:
-    -apple-system, BlinkMacSystemFont, Inter, system-ui, sans-serif !important;
+/* Outside macOS, the system font stack continues with Segoe UI. Inter is closer to the iOS font. */
+@font-face {
+  font-family: 'Segoe UI';
+  src: local('Inter Regular'), local('Segoe UI');
 }
 
-.phone.phone [data-monospace] {
-  font-family: ui-monospace, Menlo, monospace !important;
+@font-face {
+  font-family: 'Segoe UI';
+  font-weight: 500;
+  src: local('Inter Medium'), local('Segoe UI');
+}
+
+@font-face {
+  font-family: 'Segoe UI';
+  font-weight: 600 900;
+  src: local('Inter SemiBold'), local('Segoe UI Semibold');
+}
+
+@font-face {
+  font-family: 'ui-monospace';
+  src: local('Menlo Regular'), local('DejaVu Sans Mono'), local('Consolas');
 }
 
 /* react-native-safe-area-context reads its insets from this element's padding. */
@@ -62,7 +74,11 @@ body > div[style*='safe-area-inset-top'] {
   background: #252528;
   color: #fff;
   color-scheme: dark;
-  font-size: 13px;
+  font:
+    13px -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    sans-serif;
   text-align: center;
 
   &::backdrop {
