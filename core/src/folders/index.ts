@@ -1,3 +1,3 @@
 export * from './folderOrder';
-export { planFolderAdditions, planFolderMove } from './itemOrder';
+export * from './itemOrder';
 export * from './membership';

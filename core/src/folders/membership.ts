@@ -23,6 +23,10 @@ export function matchesFolderRule(
   return kind !== 'manual' && position[FOLDER_RULE_FIELDS[kind]] === ruleValue;
 }
 
+export function isClosedFolder(folder: FolderRule | null): boolean {
+  return folder?.kind === 'by_status' && folder.ruleValue === 'closed';
+}
+
 function createMembershipPredicate(
   folder: FolderSelection,
   items: readonly FolderItem[],

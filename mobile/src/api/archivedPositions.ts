@@ -22,9 +22,13 @@ type FieldValues = Record<string, string | null>;
 export type ArchiveFilter =
   { positionIds: string[] } | { fieldValues: FieldValues };
 
-export type ArchiveCursor = { offset: number; lastPosition?: Position };
+/** Empty for the first page. A filter by id uses offset; a filter by field uses after. */
+export type ArchiveCursor = { offset?: number; after?: Position };
 
-type ArchivePage = { positions: Position[]; nextCursor: ArchiveCursor };
+export type ArchivePage = {
+  positions: Position[];
+  nextCursor: ArchiveCursor | null;
+};
 
 function getConstraints(fieldValues: FieldValues) {
   return Object.entries({ archived: true, ...fieldValues }).map(
@@ -32,27 +36,50 @@ function getConstraints(fieldValues: FieldValues) {
   );
 }
 
-async function fetchByIds(session: Session, positionIds: string[]) {
-  const positions = await fetchPositions(session, [
-    where(documentId(), 'in', positionIds),
-  ]);
-  return sortBy(positions, [position => positionIds.indexOf(position.id)]);
+async function fetchPageByIds(
+  session: Session,
+  positionIds: string[],
+  { offset = 0 }: ArchiveCursor,
+): Promise<ArchivePage> {
+  const endOffset = offset + PAGE_SIZE;
+  const pageIds = positionIds.slice(offset, endOffset);
+  const positions =
+    pageIds.length > 0
+      ? await fetchPositions(session, [where(documentId(), 'in', pageIds)])
+      : [];
+  return {
+    positions: sortBy(positions, [position => pageIds.indexOf(position.id)]),
+    nextCursor: endOffset < positionIds.length ? { offset: endOffset } : null,
+  };
 }
 
-function fetchLatestClosed(
+async function fetchPageByFields(
   session: Session,
   fieldValues: FieldValues,
-  { lastPosition }: ArchiveCursor,
-) {
-  return fetchPositions(session, [
+  { after }: ArchiveCursor,
+): Promise<ArchivePage> {
+  const positions = await fetchPositions(session, [
     ...getConstraints(fieldValues),
     orderBy('statusChangedAt', 'desc'),
     orderBy(documentId(), 'desc'),
-    ...(lastPosition
-      ? [startAfter(new Date(lastPosition.statusChangedAt), lastPosition.id)]
-      : []),
+    ...(after ? [startAfter(new Date(after.statusChangedAt), after.id)] : []),
     limit(PAGE_SIZE),
   ]);
+  return {
+    positions,
+    nextCursor:
+      positions.length === PAGE_SIZE ? { after: last(positions) } : null,
+  };
+}
+
+export function fetchArchivePage(
+  session: Session,
+  filter: ArchiveFilter,
+  cursor: ArchiveCursor,
+): Promise<ArchivePage> {
+  return 'positionIds' in filter
+    ? fetchPageByIds(session, filter.positionIds, cursor)
+    : fetchPageByFields(session, filter.fieldValues, cursor);
 }
 
 export async function countArchivedPositions(
@@ -69,24 +96,4 @@ export async function countArchivedPositions(
     ),
   );
   return snapshot.data().count;
-}
-
-/** cursor.offset must be less than the filter's count. */
-export async function fetchArchivePage(
-  session: Session,
-  filter: ArchiveFilter,
-  cursor: ArchiveCursor,
-): Promise<ArchivePage> {
-  const endOffset = cursor.offset + PAGE_SIZE;
-  const positions =
-    'positionIds' in filter
-      ? await fetchByIds(
-          session,
-          filter.positionIds.slice(cursor.offset, endOffset),
-        )
-      : await fetchLatestClosed(session, filter.fieldValues, cursor);
-  return {
-    positions,
-    nextCursor: { offset: endOffset, lastPosition: last(positions) },
-  };
 }

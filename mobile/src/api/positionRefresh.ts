@@ -1,9 +1,15 @@
-import { REFRESH_INTERVAL_MS, type NetworkId } from '@rangebell/core';
+import {
+  REFRESH_INTERVAL_MS,
+  SECOND_MS,
+  type NetworkId,
+} from '@rangebell/core';
 import { callFunction } from './callFunction';
 import { getRetryAfterMs } from './errors';
 import type { Session } from './firebase';
 
-export type RefreshResult = {
+export const REFRESH_TIMEOUT_MS = 70 * SECOND_MS;
+
+type RefreshResult = {
   refreshedAt: number;
   failedNetworks: NetworkId[];
 };
@@ -15,6 +21,7 @@ export async function requestRefresh(session: Session): Promise<RefreshResult> {
       session,
       'refreshPosition',
       {},
+      REFRESH_TIMEOUT_MS,
     );
     return { refreshedAt: Date.now(), failedNetworks };
   } catch (error) {

@@ -1,6 +1,7 @@
 import { positionSchema, type Position } from '@rangebell/core';
 import {
   doc,
+  getDocFromServer,
   getDocsFromServer,
   query,
   updateDoc,
@@ -49,6 +50,16 @@ export async function fetchPositions(
     query(getUserCollection(session, 'positions'), ...constraints),
   );
   return snapshot.docs.map(document => positionSchema.parse(document.data()));
+}
+
+export async function fetchPositionExists(
+  session: Session,
+  positionId: string,
+): Promise<boolean> {
+  const snapshot = await getDocFromServer(
+    getPositionDocument(session, positionId),
+  );
+  return snapshot.exists();
 }
 
 export function updatePositionAlert(

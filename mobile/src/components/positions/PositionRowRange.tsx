@@ -41,7 +41,7 @@ export default function PositionRowRange({ position, now }: Props) {
   const distance = describeDistance(position, view, now);
   return (
     <View>
-      <RangeBar view={view} isStale={hasStaleFigures(position, now)} />
+      <RangeBar view={view} isDimmed={hasStaleFigures(position, now)} />
       <View style={styles.labels}>
         <AppText variant="micro" color="textSecondary" style={styles.bound}>
           {view.isFullRange ? 'Full range' : `Min ${view.min}`}

@@ -3,7 +3,7 @@ import { clamp } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import { colors, opacities, radius, sizes, spacing } from '../../theme';
 
-type Props = { view: RangeView; isStale: boolean };
+type Props = { view: RangeView; isDimmed: boolean };
 
 /** The share of the track on each side of the range. */
 const MARGIN_PERCENT = 16;
@@ -17,14 +17,14 @@ const MARKER_LIMITS_PERCENT: Record<RangeView['side'], [number, number]> = {
   above: [100 - MARGIN_PERCENT + MIN_GAP_PERCENT, 100 - MIN_GAP_PERCENT],
 };
 
-export default function RangeBar({ view, isStale }: Props) {
+export default function RangeBar({ view, isDimmed }: Props) {
   const isInside = view.side === 'inside';
   const markerPercent = clamp(
     MARGIN_PERCENT + view.rangeFraction * (100 - 2 * MARGIN_PERCENT),
     ...MARKER_LIMITS_PERCENT[view.side],
   );
   return (
-    <View style={[styles.track, isStale && styles.stale]}>
+    <View style={[styles.track, isDimmed && styles.dimmed]}>
       <View
         style={[
           styles.range,
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.border,
   },
-  stale: { opacity: opacities.disabled },
+  dimmed: { opacity: opacities.disabled },
   range: {
     flex: 1,
     borderRadius: radius.round,

@@ -1,0 +1,59 @@
+import {
+  formatDate,
+  formatPercent,
+  formatUsdChange,
+  type Position,
+} from '@rangebell/core';
+import { StyleSheet, View } from 'react-native';
+import { useAmountMask } from '../../hooks/positions/useAmountMask';
+import { useNow } from '../../hooks/positions/useNow';
+import { spacing, type ColorName } from '../../theme';
+import AppText from '../common/AppText';
+import FigureTile from '../positions/FigureTile';
+
+type Props = { position: Position };
+
+function getChangeColor(changeUsd: number | null): ColorName {
+  if (changeUsd === null || changeUsd === 0) {
+    return 'textPrimary';
+  }
+  return changeUsd > 0 ? 'success' : 'danger';
+}
+
+export default function PerformanceTiles({ position }: Props) {
+  const now = useNow();
+  const maskAmount = useAmountMask();
+  const { feeApr, rewardApr, timeInRangeRatio, versusHoldingUsd } =
+    position.performance;
+  const isCollectingHistory =
+    timeInRangeRatio === null && position.status !== 'closed';
+
+  return (
+    <View style={styles.section}>
+      <View style={styles.tiles}>
+        <FigureTile label="Fee APR" value={formatPercent(feeApr)} />
+        <FigureTile
+          label="Time in range"
+          value={formatPercent(timeInRangeRatio)}
+        />
+        <FigureTile
+          label="Against holding"
+          value={maskAmount(formatUsdChange(versusHoldingUsd))}
+          color={getChangeColor(versusHoldingUsd)}
+        />
+        {(position.staked || rewardApr !== null) && (
+          <FigureTile label="Reward APR" value={formatPercent(rewardApr)} />
+        )}
+      </View>
+      <AppText variant="micro" color="textSecondary">
+        Since tracking began on {formatDate(position.firstSeenAt, now)}
+        {isCollectingHistory && '. Not enough history yet.'}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm, marginTop: spacing.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

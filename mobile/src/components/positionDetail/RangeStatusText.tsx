@@ -1,0 +1,47 @@
+import {
+  describeEdgeDistance,
+  formatTime,
+  type Position,
+  type RangeView,
+} from '@rangebell/core';
+import AppText from '../common/AppText';
+import { getEdgeDistanceColor } from '../positions/getEdgeDistanceColor';
+
+type Props = { position: Position; view: RangeView; now: number };
+
+function describeStatus({ position, view, now }: Props): string {
+  if (view.side === 'inside') {
+    return view.isFullRange
+      ? 'In range at any price'
+      : describeEdgeDistance(view);
+  }
+  // The exit time is unknown for a position that was already out when first seen.
+  const since =
+    position.statusChangedAt === position.firstSeenAt
+      ? 'since before'
+      : 'since';
+  return `${describeEdgeDistance(view)} your range ${since} ${formatTime(position.statusChangedAt, now)}`;
+}
+
+export default function RangeStatusText(props: Props) {
+  const { position, view, now } = props;
+  if (!position.priceReliable) {
+    return (
+      <AppText variant="caption" color="caution">
+        Price unreliable: the pool has no liquidity at this price
+      </AppText>
+    );
+  }
+  if (position.status === 'closed') {
+    return (
+      <AppText variant="caption" color="textSecondary">
+        No liquidity left. Price as of {formatTime(position.updatedAt, now)}
+      </AppText>
+    );
+  }
+  return (
+    <AppText variant="caption" color={getEdgeDistanceColor(view)}>
+      {describeStatus(props)}
+    </AppText>
+  );
+}

@@ -1,0 +1,53 @@
+import {
+  getUnreachableNetworks,
+  NETWORK_IDS,
+  NETWORKS,
+  type NetworkId,
+} from '@rangebell/core';
+import { useNavigation } from '@react-navigation/native';
+import { union } from 'es-toolkit';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useIsOnline } from '../../hooks/common/useIsOnline';
+import { useAutoRefresh } from '../../hooks/positions/useAutoRefresh';
+import { useNetworkChecks } from '../../hooks/positions/useNetworkChecks';
+import { useWallets } from '../../hooks/wallets/useWallets';
+import Banner from '../common/Banner';
+
+function describeOutage(networks: NetworkId[]): string {
+  if (networks.length === NETWORK_IDS.length) {
+    return "Can't reach any network. Statuses may be old and alerts late.";
+  }
+  const names = networks.map(network => NETWORKS[network].name).join(', ');
+  return `Can't reach ${names}. Statuses there may be old and alerts late.`;
+}
+
+/** Warns when the server cannot check a network or list all of a wallet's positions. */
+export default function NetworkBanner() {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { data: wallets = [] } = useWallets();
+  const { data: checks = [], dataUpdatedAt: checksReadAt } = useNetworkChecks();
+  const { data: lastRefresh } = useAutoRefresh();
+  if (!isOnline || wallets.length === 0) {
+    return null;
+  }
+
+  // Judged at checksReadAt, so that an old cache does not look like an outage.
+  const networks = union(
+    getUnreachableNetworks(wallets, checks, checksReadAt),
+    lastRefresh?.failedNetworks ?? [],
+  );
+  if (networks.length > 0) {
+    return <Banner icon={TriangleAlert} message={describeOutage(networks)} />;
+  }
+  if (wallets.some(wallet => wallet.scanState === 'failed')) {
+    return (
+      <Banner
+        icon={TriangleAlert}
+        message="A wallet scan didn't finish, so some positions may be missing."
+        onPress={() => navigation.navigate('Tabs', { screen: 'Wallets' })}
+      />
+    );
+  }
+  return null;
+}
