@@ -16,8 +16,8 @@ import type { View } from './defineView';
 
 const MAX_CONCURRENT_ETH_CALLS = 32;
 
-type QueuedCall = Call & {
-  resolve(result: CallResult<unknown>): void;
+type QueuedCall<Value = unknown> = Call & {
+  resolve(result: CallResult<Value>): void;
   reject(error: unknown): void;
 };
 
@@ -59,7 +59,8 @@ export class Snapshot {
     const queue = this.queuesByView.get(view) ?? [];
     this.queuesByView.set(view, queue);
     return new Promise((resolve, reject) => {
-      queue.push({ view, target, args, resolve, reject });
+      const call: QueuedCall<Value> = { view, target, args, resolve, reject };
+      queue.push(call);
     });
   }
 

@@ -3,17 +3,19 @@ import type { Address, Hex, TickRange } from '@rangebell/core';
 /** The facts about a position that never change. */
 export type PositionLocation = TickRange & { poolAddress: Hex };
 
+type PositionSummary = PositionLocation & { liquidity: bigint };
+
 /** One fee growth counter per token. */
 export type FeeGrowth = { growth0X128: bigint; growth1X128: bigint };
 
 /** Its fee growth is that inside the range when the position was last modified. */
-export type PositionState = FeeGrowth & {
+type PositionState = FeeGrowth & {
   liquidity: bigint;
   tokensOwed0: bigint;
   tokensOwed1: bigint;
 };
 
-export type PoolState = {
+type PoolState = {
   token0: Address;
   token1: Address;
   feePips: number;
@@ -26,10 +28,10 @@ export type PoolState = {
 
 /** One deployment's contracts at one block. A method returns null when a contract does not answer. */
 export interface ProtocolAdapter {
-  locatePosition(tokenId: bigint): Promise<PositionLocation | null>;
-  readLiquidity(tokenId: bigint): Promise<bigint | null>;
+  readPositionSummary(tokenId: number): Promise<PositionSummary | null>;
+  readLiquidity(tokenId: number): Promise<bigint | null>;
   readPositionState(
-    tokenId: bigint,
+    tokenId: number,
     location: PositionLocation,
   ): Promise<PositionState | null>;
   readCurrentTick(poolAddress: Hex): Promise<number | null>;

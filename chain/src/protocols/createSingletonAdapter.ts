@@ -29,27 +29,33 @@ export function createSingletonAdapter(
     return key && key.tickSpacing !== 0 ? key : null;
   }
 
+  async function readLiquidity(tokenId: number) {
+    const { value } = await snapshot.call(
+      SINGLETON.getPositionLiquidity,
+      positionManager,
+      tokenId,
+    );
+    return value && value.liquidity;
+  }
+
   return {
-    async locatePosition(tokenId) {
-      const { value } = await snapshot.call(
-        fork.location,
-        positionManager,
-        tokenId,
-      );
-      if (!value) {
+    readLiquidity,
+
+    async readPositionSummary(tokenId) {
+      const [location, liquidity] = await Promise.all([
+        snapshot.read(fork.location, positionManager, tokenId),
+        readLiquidity(tokenId),
+      ]);
+      if (!location || liquidity === null) {
         return null;
       }
-      const { encodedKey, tickLower, tickUpper } = value;
-      return { poolAddress: hashPoolKey(encodedKey), tickLower, tickUpper };
-    },
-
-    async readLiquidity(tokenId) {
-      const { value } = await snapshot.call(
-        SINGLETON.getPositionLiquidity,
-        positionManager,
-        tokenId,
-      );
-      return value && value.liquidity;
+      const { encodedKey, tickLower, tickUpper } = location;
+      return {
+        poolAddress: hashPoolKey(encodedKey),
+        tickLower,
+        tickUpper,
+        liquidity,
+      };
     },
 
     async readPositionState(tokenId, { poolAddress, tickLower, tickUpper }) {

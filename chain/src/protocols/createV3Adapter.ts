@@ -10,16 +10,16 @@ export function createV3Adapter(
 ): ProtocolAdapter {
   const fork = V3_FORKS[protocol];
   return {
-    async locatePosition(tokenId) {
+    async readPositionSummary(tokenId) {
       const { value } = await snapshot.call(
-        V3_MANAGER.location,
+        V3_MANAGER.summary,
         positionManager,
         tokenId,
       );
       if (!value) {
         return null;
       }
-      const { token0, token1, tier, tickLower, tickUpper } = value;
+      const { token0, token1, tier, tickLower, tickUpper, liquidity } = value;
       const pool = await snapshot.read(
         fork.getPool,
         factory,
@@ -27,7 +27,14 @@ export function createV3Adapter(
         token1,
         tier,
       );
-      return pool && { poolAddress: pool.poolAddress, tickLower, tickUpper };
+      return (
+        pool && {
+          poolAddress: pool.poolAddress,
+          tickLower,
+          tickUpper,
+          liquidity,
+        }
+      );
     },
 
     async readLiquidity(tokenId) {

@@ -4,7 +4,7 @@ const POSITIONS_GAS = { typicalGas: 19_000 };
 
 /** Three projections of positions(), so that each reader transfers only what it uses. */
 export const V3_MANAGER = {
-  location: defineView(
+  summary: defineView(
     'positions(uint256)',
     {
       token0: field.address(2),
@@ -13,6 +13,7 @@ export const V3_MANAGER = {
       tier: field.uint24(4),
       tickLower: field.int24(5),
       tickUpper: field.int24(6),
+      liquidity: field.uint128(7),
     },
     POSITIONS_GAS,
   ),

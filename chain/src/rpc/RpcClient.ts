@@ -17,6 +17,7 @@ const MAX_ATTEMPTS_BY_KIND: Partial<Record<RpcErrorKind, number>> = {
   unavailable: 3,
   missing_block: 3,
   rejected: 2,
+  timeout: 2,
 };
 const FIRST_BACKOFF_MS = 100;
 /** An older head block means that the node is lagging or frozen. */

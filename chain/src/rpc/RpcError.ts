@@ -4,7 +4,8 @@ export type RpcErrorKind =
   /** The endpoint serves another chain id. */
   | 'wrong_chain'
   | 'rate_limited'
-  /** Connection failure, timeout, HTTP 5xx or a malformed response. */
+  | 'timeout'
+  /** Connection failure, HTTP 5xx or a malformed response. */
   | 'unavailable'
   /** The node has not seen the block yet, or has pruned it. */
   | 'missing_block'

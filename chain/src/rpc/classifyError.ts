@@ -2,6 +2,7 @@ import {
   HttpRequestError,
   ResponseBodyTooLargeError,
   RpcRequestError,
+  TimeoutError,
 } from 'viem';
 import type { RpcErrorKind } from './RpcError';
 
@@ -34,6 +35,9 @@ const KIND_BY_HTTP_STATUS = new Map<number | undefined, RpcErrorKind>([
 
 /** Classifies an error that viem's HTTP transport threw. */
 export function classifyError(error: unknown): RpcErrorKind {
+  if (error instanceof TimeoutError) {
+    return 'timeout';
+  }
   if (error instanceof ResponseBodyTooLargeError) {
     return 'too_large';
   }

@@ -2,7 +2,7 @@ import type { Address, BlockRange, Hex } from '@rangebell/core';
 import { numberToHex } from 'viem';
 import { z } from 'zod';
 import type { RpcClient } from './RpcClient';
-import { isSplittableError } from './RpcError';
+import { hasErrorKind, isSplittableError } from './RpcError';
 import { logSchema, type Log } from './schemas';
 
 /** Providers' limits are round numbers, so stepping down these finds a limit exactly. */
@@ -87,7 +87,9 @@ export async function* readLogPages(
       const smallerCount = PAGE_BLOCK_COUNTS.find(
         count => count < refusedCount,
       );
-      if (!isSplittableError(error) || smallerCount === undefined) {
+      const isTooLarge =
+        isSplittableError(error) || hasErrorKind(error, 'timeout');
+      if (!isTooLarge || smallerCount === undefined) {
         throw error;
       }
       pageBlockCount = smallerCount;

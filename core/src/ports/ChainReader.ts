@@ -41,13 +41,13 @@ export type PositionReading = KnownPosition &
     /** What collect() would pay: accrued fees plus tokensOwed. */
     feesUncollected0: bigint;
     feesUncollected1: bigint;
-    /** Fee growth inside the range at this block. */
+    /** Fee growth inside the range at this block. At zero liquidity it repeats the last value. */
     feeGrowthInside0X128: bigint;
     feeGrowthInside1X128: bigint;
     /** Fee growth inside the range when the position was last modified. */
     feeGrowthInside0LastX128: bigint;
     feeGrowthInside1LastX128: bigint;
-    /** Unclaimed staking rewards. Null when the position is not staked. */
+    /** Unclaimed staking rewards. Null when the position is not staked, or its staking contract does not report them. */
     reward: { token: Token; amount: bigint } | null;
   };
 

@@ -1,0 +1,5 @@
+import { runScanCommand } from './runScanCommand';
+
+runScanCommand(process.argv.slice(2), process.env, console).then(exitCode => {
+  process.exitCode = exitCode;
+});
