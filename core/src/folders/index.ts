@@ -1,3 +1,8 @@
 export * from './folderOrder';
 export * from './itemOrder';
-export * from './membership';
+export {
+  FOLDER_RULE_FIELDS,
+  getFolderMembers,
+  getFolderPositions,
+  matchesFolderRule,
+} from './membership';
