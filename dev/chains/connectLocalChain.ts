@@ -1,10 +1,16 @@
 import type { NetworkId } from '@rangebell/core';
-import { advanceTime, mineBlocks, takeSnapshot } from './actions/blocks';
+import {
+  advanceTime,
+  mineBlocks,
+  setTime,
+  takeSnapshot,
+} from './actions/blocks';
 import { registerEnsName } from './actions/ens';
 import { mintPosition, mintPositions } from './actions/minting';
 import * as pools from './actions/pools';
 import * as positions from './actions/positions';
 import { simulateWithdrawal } from './actions/simulateWithdrawal';
+import { skipBlocks } from './actions/skipBlocks';
 import * as staking from './actions/staking';
 import { swapExactInput, swapToSqrtPrice, swapToTick } from './actions/swaps';
 import { createLocalClient, type LocalClient } from './node/client';
@@ -56,8 +62,10 @@ export function connectLocalChain(network: NetworkId, url: string) {
     claimReward: bindClient(staking.claimReward),
     deferGaugeReward: bindClient(staking.deferGaugeReward),
 
+    setTime: bindClient(setTime),
     advanceTime: bindClient(advanceTime),
     mineBlocks: bindClient(mineBlocks),
+    skipBlocks: bindClient(skipBlocks),
     takeSnapshot: bindClient(takeSnapshot),
   };
 }

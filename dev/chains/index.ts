@@ -1,4 +1,8 @@
 export * from './connectLocalChain';
+export * from './demo/getDemoChainPort';
+export * from './demo/pools';
+export * from './demo/startDemoChain';
+export * from './demo/wallets';
 export * from './deriveAddress';
 export * from './proxy/startRpcProxy';
 export type { RpcCall, RpcProxyOptions } from './proxy/types';

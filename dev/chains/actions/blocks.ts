@@ -18,6 +18,13 @@ export async function advanceTime(client: LocalClient, durationMs: number) {
   await mineBlocks(client, 1);
 }
 
+/** Mines a block at `time`, in epoch milliseconds. The chain's clock runs on from there. */
+export async function setTime(client: LocalClient, time: number) {
+  const timestamp = BigInt(Math.floor(time / SECOND_MS));
+  await client.setNextBlockTimestamp({ timestamp });
+  await mineBlocks(client, 1);
+}
+
 /** Returns a function that restores the current state, any number of times. */
 export async function takeSnapshot(client: LocalClient) {
   let id = await client.snapshot();
