@@ -18,8 +18,6 @@ const HTTP_GONE = 410;
 /** How long APNs stores a push for an offline phone. */
 const PUSH_TTL_MS = DAY_MS;
 
-export type ApnsPushSender = PushSender & { close(): Promise<void> };
-
 function buildNotification(
   bundleId: string,
   alert: { title: string; body: string },
@@ -53,7 +51,7 @@ function toPushResult(failure: ResponseFailure | undefined): PushResult {
 export function createApnsPushSender(
   bundleId: string,
   providerOptions: ProviderOptions,
-): ApnsPushSender {
+): PushSender {
   let provider = new apn.Provider(providerOptions);
 
   /** node-apn keeps using a connection that has stopped answering, as one can on an idle instance. */
@@ -84,6 +82,5 @@ export function createApnsPushSender(
       const [retryFailure] = (await provider.send(notification, token)).failed;
       return toPushResult(retryFailure);
     },
-    close: () => provider.shutdown(),
   };
 }
