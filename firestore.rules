@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // Anything not matched below is denied to clients. That covers every server-only
-// collection; test/rules/serverOnlyCollections.test.ts lists them.
+// collection; test/rules/collectionAccess.test.ts lists them.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isSignedIn() {
@@ -144,7 +144,8 @@ service cloud.firestore {
     }
 
     match /pools/{poolId} {
-      allow read: if isSignedIn();
+      allow get: if isSignedIn();
+      allow list: if isSignedIn() && request.query.limit <= 100;
     }
 
     match /priceHistories/{poolId} {
