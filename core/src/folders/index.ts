@@ -1,8 +1,3 @@
 export * from './folderOrder';
 export * from './itemOrder';
-export {
-  FOLDER_RULE_FIELDS,
-  getFolderMembers,
-  getFolderPositions,
-  matchesFolderRule,
-} from './membership';
+export * from './membership';

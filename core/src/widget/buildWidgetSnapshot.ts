@@ -7,7 +7,7 @@ import {
   type NetworkCheck,
   type Position,
 } from '../documents';
-import { getFolderPositions } from '../folders';
+import { getFolderPositions, isClosedFolder } from '../folders';
 import { getFolderLink } from '../links';
 import { NETWORKS } from '../networks';
 import { getStatusCheckedAt, STALE_AFTER_MS } from '../positions';
@@ -24,10 +24,6 @@ export type WidgetSource = {
   /** The number of closed positions that exist but are not in positions. */
   unloadedClosedCount?: number;
 };
-
-export function isClosedFolder(folder: Folder | null): boolean {
-  return folder?.kind === 'by_status' && folder.ruleValue === 'closed';
-}
 
 function buildRow(position: Position): WidgetRow {
   return {
@@ -47,7 +43,11 @@ function getOldestCheckTime(
   const subjects =
     members.length > 0
       ? members
-      : networkChecks.map(({ network }) => ({ network, updatedAt: 0 }));
+      : networkChecks.map(({ network }) => ({
+          network,
+          updatedAt: 0,
+          stale: false,
+        }));
   const checkTimes = subjects.map(subject =>
     getStatusCheckedAt(subject, networkChecks),
   );
