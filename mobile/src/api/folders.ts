@@ -21,14 +21,16 @@ export function listenToFolders(
   );
 }
 
-export function createFolder(
+export function createFolderId(session: Session): string {
+  return doc(getUserCollection(session, 'folders')).id;
+}
+
+export function saveFolder(
   session: Session,
-  folder: Omit<Folder, 'id' | 'userId'>,
+  folder: Omit<Folder, 'userId'>,
 ): Promise<void> {
-  const reference = doc(getUserCollection(session, 'folders'));
-  return setDoc(reference, {
+  return setDoc(getFolderDocument(session, folder.id), {
     ...folder,
-    id: reference.id,
     userId: session.userId,
   });
 }

@@ -38,7 +38,9 @@ export function listenToQuery<Data>(
           documents.splice(oldIndex, 1);
         }
         if (type !== 'removed') {
-          const result = schema.safeParse(doc.data());
+          const result = schema.safeParse(
+            doc.data({ serverTimestamps: 'estimate' }),
+          );
           if (!result.success) {
             return observer.error(result.error);
           }

@@ -3,6 +3,7 @@ import {
   doc,
   orderBy,
   query,
+  serverTimestamp,
   setDoc,
   updateDoc,
   writeBatch,
@@ -30,18 +31,14 @@ export function listenToWallets(
 
 export function createWallet(
   session: Session,
-  {
-    address,
-    label,
-    createdAt,
-  }: Pick<Wallet, 'address' | 'label' | 'createdAt'>,
+  { address, label }: Pick<Wallet, 'address' | 'label'>,
 ): Promise<void> {
   return setDoc(getWalletDocument(session, address), {
     id: address,
     userId: session.userId,
     address,
     label,
-    createdAt: new Date(createdAt),
+    createdAt: serverTimestamp(),
     scanState: 'pending',
   });
 }

@@ -2,9 +2,11 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { Wallet } from '@rangebell/core';
 import { NavigationContainer } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
+import PushBannerOverlay from '../components/alerts/PushBannerOverlay';
 import { useDeviceRegistration } from '../hooks/account/useDeviceRegistration';
 import { useTimeZoneSync } from '../hooks/account/useTimeZoneSync';
 import { WALLETS_QUERY_KEY } from '../hooks/wallets/useWallets';
+import { useWidgetSync } from '../hooks/widget/useWidgetSync';
 import { navigationTheme } from '../navigation/navigationTheme';
 import RootStack from '../navigation/RootStack';
 import { useIncomingLinks } from '../navigation/useIncomingLinks';
@@ -27,6 +29,7 @@ export default function SignedInApp({ isNewAccount }: Props) {
     >
       <BottomSheetModalProvider>
         <RootStack />
+        <PushBannerOverlay />
         <BackgroundEffects isNewAccount={isNewAccount} />
       </BottomSheetModalProvider>
     </NavigationContainer>
@@ -37,6 +40,7 @@ export default function SignedInApp({ isNewAccount }: Props) {
 function BackgroundEffects({ isNewAccount }: Props) {
   useDeviceRegistration();
   useTimeZoneSync();
+  useWidgetSync();
   useIncomingLinks({ shouldOpenLaunchLink: !isNewAccount });
   return null;
 }

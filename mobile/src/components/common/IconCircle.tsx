@@ -1,14 +1,19 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, sizes } from '../../theme';
+import { radius, sizes, tones, type Tone } from '../../theme';
 import Icon from './Icon';
 
-type Props = { icon: LucideIcon; size?: 'regular' | 'large' };
+type Props = { icon: LucideIcon; size?: 'regular' | 'large'; tone?: Tone };
 
-export default function IconCircle({ icon, size = 'regular' }: Props) {
+export default function IconCircle({
+  icon,
+  size = 'regular',
+  tone = 'accent',
+}: Props) {
+  const { color, fill } = tones[tone];
   return (
-    <View style={[styles.circle, styles[size]]}>
-      <Icon icon={icon} color="accent" size={size === 'large' ? 'xl' : 'md'} />
+    <View style={[styles.circle, styles[size], { backgroundColor: fill }]}>
+      <Icon icon={icon} color={color} size={size === 'large' ? 'xl' : 'md'} />
     </View>
   );
 }
@@ -18,7 +23,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
-    backgroundColor: colors.accentFill,
   },
   regular: { width: sizes.avatar, height: sizes.avatar },
   large: { width: sizes.touchTarget, height: sizes.touchTarget },

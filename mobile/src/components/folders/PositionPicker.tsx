@@ -1,0 +1,99 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { formatCount, type Folder, type Position } from '@rangebell/core';
+import { xor } from 'es-toolkit';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getErrorMessage } from '../../api/errors';
+import { useAddablePositions } from '../../hooks/folders/useAddablePositions';
+import { useAddToFolder } from '../../hooks/folders/useAddToFolder';
+import { spacing } from '../../theme';
+import Button from '../common/Button';
+import Divider from '../common/Divider';
+import EmptyState from '../common/EmptyState';
+import ErrorText from '../common/ErrorText';
+import SearchField from '../common/SearchField';
+import SectionHeader from '../common/SectionHeader';
+import TextButton from '../common/TextButton';
+import CheckboxRow from './CheckboxRow';
+import PositionSummary from './PositionSummary';
+
+type Props = { folder: Folder; onClose: () => void };
+
+/** The content of a full-height sheet that adds several positions to a manual folder. */
+export default function PositionPicker({ folder, onClose }: Props) {
+  const insets = useSafeAreaInsets();
+  const [searchQuery, setSearchQuery] = useState('');
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const positions = useAddablePositions(folder, searchQuery);
+  const addition = useAddToFolder();
+
+  function addSelection() {
+    addition.mutate(
+      { folderId: folder.id, positionIds: selectedIds },
+      { onSuccess: onClose },
+    );
+  }
+
+  return (
+    <View
+      role="dialog"
+      aria-label="Add positions"
+      onAccessibilityEscape={onClose}
+      style={[styles.picker, { paddingBottom: insets.bottom + spacing.md }]}
+    >
+      <SectionHeader title={`Add to ${folder.name}`}>
+        <TextButton title="Cancel" onPress={onClose} />
+      </SectionHeader>
+      <SearchField
+        label="Search positions"
+        value={searchQuery}
+        onChangeText={setSearchQuery}
+      />
+      <BottomSheetFlatList
+        data={positions}
+        extraData={selectedIds}
+        keyExtractor={(position: Position) => position.id}
+        renderItem={({ item }: { item: Position }) => (
+          <CheckboxRow
+            isChecked={selectedIds.includes(item.id)}
+            onPress={() => setSelectedIds(ids => xor(ids, [item.id]))}
+          >
+            <PositionSummary position={item} />
+          </CheckboxRow>
+        )}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            title={
+              searchQuery === ''
+                ? 'No other positions to add'
+                : 'No positions match your search'
+            }
+          />
+        }
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+      {addition.isError && (
+        <ErrorText message={getErrorMessage(addition.error)} />
+      )}
+      <Button
+        title={
+          selectedIds.length === 0
+            ? 'Select positions'
+            : `Add ${formatCount(selectedIds.length, 'position')}`
+        }
+        disabled={selectedIds.length === 0}
+        isLoading={addition.isPending}
+        onPress={addSelection}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

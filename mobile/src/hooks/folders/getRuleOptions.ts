@@ -1,0 +1,44 @@
+import {
+  DEX_IDS,
+  DEX_NAMES,
+  getWalletName,
+  NETWORK_IDS,
+  NETWORKS,
+  STATUS_LABELS,
+  type FolderKind,
+  type PositionStatus,
+  type Wallet,
+} from '@rangebell/core';
+
+export type RuleOption = { value: string; label: string };
+
+const STATUSES_BY_URGENCY: PositionStatus[] = [
+  'out_of_range',
+  'in_range',
+  'closed',
+];
+
+/** The ruleValue choices for a kind of folder. */
+export function getRuleOptions(
+  kind: FolderKind,
+  wallets: Wallet[],
+): RuleOption[] {
+  switch (kind) {
+    case 'manual':
+      return [];
+    case 'by_status':
+      return STATUSES_BY_URGENCY.map(value => ({
+        value,
+        label: STATUS_LABELS[value],
+      }));
+    case 'by_network':
+      return NETWORK_IDS.map(value => ({ value, label: NETWORKS[value].name }));
+    case 'by_dex':
+      return DEX_IDS.map(value => ({ value, label: DEX_NAMES[value] }));
+    case 'by_wallet':
+      return wallets.map(wallet => ({
+        value: wallet.address,
+        label: getWalletName(wallet),
+      }));
+  }
+}
