@@ -10,14 +10,17 @@ import {
   type LocalChainConnection,
 } from './connectLocalChain';
 import { BLOCK_GAS_LIMIT, type LocalClient } from './node/client';
-import { getContract, ROUTER_ADDRESS } from './node/contracts';
+import {
+  getContract,
+  MULTICALL3_ADDRESS,
+  ROUTER_ADDRESS,
+} from './node/contracts';
 import { startAnvil, type AnvilProcess } from './node/startAnvil';
 import { getAdapter } from './protocols/getAdapter';
 import { installToken } from './tokens';
 
 /** Each retained block holds a copy of the state. */
 const RETAINED_STATE_BLOCKS = 32;
-const MULTICALL3_ADDRESS = '0xca11bde05977b3631167028862be2a173976ca11';
 
 type LocalChainOptions = {
   /** Defaults to a free port. */

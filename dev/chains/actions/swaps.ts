@@ -8,7 +8,18 @@ import {
 import { maxInt128 } from 'viem';
 import type { LocalClient } from '../node/client';
 import { getAdapter } from '../protocols/getAdapter';
+import type { SwapRequest } from '../protocols/ProtocolAdapter';
 import type { LocalPool } from '../types';
+
+async function executeSwap(
+  client: LocalClient,
+  pool: LocalPool,
+  request: SwapRequest,
+): Promise<TokenAmounts> {
+  const adapter = getAdapter(client, pool);
+  const logs = await client.mineTransaction(adapter.buildSwap(pool, request));
+  return adapter.parseSwap(pool, logs);
+}
 
 /** Swaps until slot0 reports `tick`. Amounts paid into the pool are positive. */
 export async function swapToTick(
@@ -25,12 +36,11 @@ export async function swapToSqrtPrice(
   pool: LocalPool,
   sqrtPriceX96: bigint,
 ): Promise<TokenAmounts> {
-  const adapter = getAdapter(client, pool);
-  const [currentSqrtPriceX96] = await adapter.getSlot0(pool);
+  const [currentSqrtPriceX96] = await getAdapter(client, pool).getSlot0(pool);
   if (sqrtPriceX96 === currentSqrtPriceX96) {
     return { amount0: 0n, amount1: 0n };
   }
-  return adapter.executeSwap(pool, {
+  return executeSwap(client, pool, {
     zeroForOne: sqrtPriceX96 < currentSqrtPriceX96,
     amountIn: maxInt128,
     sqrtPriceLimitX96: sqrtPriceX96,
@@ -43,7 +53,7 @@ export function swapExactInput(
   { tokenIn, amountIn }: { tokenIn: Token; amountIn: bigint },
 ): Promise<TokenAmounts> {
   const zeroForOne = tokenIn.address === pool.token0.address;
-  return getAdapter(client, pool).executeSwap(pool, {
+  return executeSwap(client, pool, {
     zeroForOne,
     amountIn,
     sqrtPriceLimitX96: zeroForOne

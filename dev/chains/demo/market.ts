@@ -11,9 +11,10 @@ import { getListedToken } from '../tokens';
 import type { LocalPool } from '../types';
 import { getDemoPairPrice, getDemoPriceUsd } from './prices';
 import { POOL_SEEDS } from './seeds';
-import type { PoolSeed, PositionSeed } from './types';
+import type { PoolSeed, PositionSeed, PriceRange } from './types';
 
 const SAMPLE_LIQUIDITY = 10n ** 24n;
+const FULL_RANGE_TVL_SHARE = 0.1;
 
 /** A pool seed with its tokens and address resolved. */
 export type Market = PoolSeed & {
@@ -73,4 +74,22 @@ export function sizeDeposit(
     Number(amount1) * getUsdPerRawUnit(market.pool.token1);
   const liquidity = (Number(SAMPLE_LIQUIDITY) * valueUsd) / sampleUsd;
   return { ...tickRange, liquidity: BigInt(Math.round(liquidity)) };
+}
+
+/** Most liquidity sits near the price, as in real pools. The rest keeps every price tradable. */
+export function getBackgroundDeposits(market: Market) {
+  const price = getDemoPairPrice(market.tokens);
+  const isStablePair = market.tokens.every(
+    token => getDemoPriceUsd(token) === 1,
+  );
+  const widthFactor = isStablePair ? 1.005 : 1.25;
+  const range: PriceRange = [price / widthFactor, price * widthFactor];
+  const fullRangeUsd = market.tvlUsd * FULL_RANGE_TVL_SHARE;
+  return {
+    concentrated: sizeDeposit(market, {
+      range,
+      valueUsd: market.tvlUsd - fullRangeUsd,
+    }),
+    fullRange: sizeDeposit(market, { range: 'full', valueUsd: fullRangeUsd }),
+  };
 }

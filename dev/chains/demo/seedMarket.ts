@@ -8,12 +8,16 @@ import type { LocalChainConnection } from '../connectLocalChain';
 import { deriveAddress } from '../deriveAddress';
 import { installToken } from '../tokens';
 import type { LocalPosition } from '../types';
-import { getMarketTick, sizeDeposit, type Market } from './market';
-import { getDemoPairPrice, getDemoPriceUsd } from './prices';
-import type { PositionSeed, PriceRange } from './types';
+import {
+  getBackgroundDeposits,
+  getMarketTick,
+  sizeDeposit,
+  type Market,
+} from './market';
+import { getDemoPriceUsd } from './prices';
+import type { PositionSeed } from './types';
 
 const BACKGROUND_PROVIDER = deriveAddress('background provider');
-const FULL_RANGE_TVL_SHARE = 0.1;
 const BACKGROUND_REWARD_APR = 0.12;
 const YEAR_SECONDS = (365 * DAY_MS) / SECOND_MS;
 
@@ -24,24 +28,6 @@ const REWARD_SYMBOLS: Partial<Record<Protocol, string>> = {
 };
 
 export type SeededPosition = LocalPosition & Pick<PositionSeed, 'state'>;
-
-/** Most liquidity sits near the price, as in real pools. The rest keeps every price tradable. */
-function getBackgroundDeposits(market: Market) {
-  const price = getDemoPairPrice(market.tokens);
-  const isStablePair = market.tokens.every(
-    token => getDemoPriceUsd(token) === 1,
-  );
-  const widthFactor = isStablePair ? 1.005 : 1.25;
-  const range: PriceRange = [price / widthFactor, price * widthFactor];
-  const fullRangeUsd = market.tvlUsd * FULL_RANGE_TVL_SHARE;
-  return {
-    concentrated: sizeDeposit(market, {
-      range,
-      valueUsd: market.tvlUsd - fullRangeUsd,
-    }),
-    fullRange: sizeDeposit(market, { range: 'full', valueUsd: fullRangeUsd }),
-  };
-}
 
 function getRewardRate(market: Market, rewardSymbol: string): number {
   const { liquidity } = getBackgroundDeposits(market).concentrated;

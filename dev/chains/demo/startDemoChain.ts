@@ -1,13 +1,9 @@
 import { HOUR_MS, type NetworkId } from '@rangebell/core';
 import { startLocalChain, type LocalChain } from '../startLocalChain';
 import { getDemoChainPort } from './getDemoChainPort';
-import {
-  getMarkets,
-  getMarketTick,
-  getUsdPerRawUnit,
-  type Market,
-} from './market';
+import { getMarkets } from './market';
 import { seedMarket, type SeededPosition } from './seedMarket';
+import { tradeHour } from './tradeHour';
 import { DEMO_WALLETS } from './wallets';
 
 /** More than a day, so that 24-hour volume is complete on the first start. */
@@ -15,15 +11,6 @@ const HISTORY_HOURS = 27;
 
 /** The backend treats an old head block as a frozen node. */
 const BLOCK_INTERVAL_SECONDS = 10;
-
-/** Sells half of an hour's volume, then trades back to that hour's price. */
-async function tradeHour(chain: LocalChain, market: Market, hoursAgo: number) {
-  const [tokenIn] = market.tokens;
-  const amountUsd = market.dailyVolumeUsd / 24 / 2;
-  const amountIn = BigInt(Math.ceil(amountUsd / getUsdPerRawUnit(tokenIn)));
-  await chain.swapExactInput(market.pool, { tokenIn, amountIn });
-  await chain.swapToTick(market.pool, getMarketTick(market, hoursAgo));
-}
 
 async function closePositions(chain: LocalChain, positions: SeededPosition[]) {
   for (const position of positions) {
@@ -44,9 +31,7 @@ async function seedChain(chain: LocalChain) {
   }
   for (let hoursAgo = HISTORY_HOURS - 1; hoursAgo >= 0; hoursAgo--) {
     await chain.setTime(Date.now() - hoursAgo * HOUR_MS);
-    for (const market of markets) {
-      await tradeHour(chain, market, hoursAgo);
-    }
+    await tradeHour(chain.client, markets, hoursAgo);
   }
   await closePositions(chain, positions);
   for (const { ensName, address } of DEMO_WALLETS) {

@@ -13,6 +13,7 @@ import type { LocalClient } from './client';
 /** The deployer and owner of every contract. */
 export const ADMIN_ADDRESS = deriveAddress('admin');
 export const ROUTER_ADDRESS = deriveAddress('router');
+export const MULTICALL3_ADDRESS = '0xca11bde05977b3631167028862be2a173976ca11';
 
 export function getContract(
   client: LocalClient,

@@ -1,4 +1,6 @@
 import type { Address, Hex, TokenAmounts } from '@rangebell/core';
+import type { RpcLog } from 'viem';
+import type { Transaction } from '../node/client';
 import type { LocalPool, LocalPosition, MintRequest } from '../types';
 
 export type Slot0 = [sqrtPriceX96: bigint, tick: number];
@@ -40,8 +42,9 @@ export type ProtocolAdapter = {
   installContracts(): Promise<void>;
   createPool(pool: LocalPool, sqrtPriceX96: bigint): Promise<unknown>;
   getSlot0(pool: LocalPool): Promise<Slot0>;
+  buildSwap(pool: LocalPool, request: SwapRequest): Transaction;
   /** Amounts paid into the pool are positive. */
-  executeSwap(pool: LocalPool, request: SwapRequest): Promise<TokenAmounts>;
+  parseSwap(pool: LocalPool, logs: RpcLog[]): TokenAmounts;
   setProtocolFee(pool: LocalPool, value: number): Promise<unknown>;
   setSwapFee?(pool: LocalPool, feePips: number): Promise<unknown>;
   positions: PositionAdapter;

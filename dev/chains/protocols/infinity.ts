@@ -36,10 +36,20 @@ export function createInfinityAdapter(
 
     getSlot0: ({ poolAddress }) => poolManager.read('getSlot0', [poolAddress]),
 
-    async executeSwap(pool, { zeroForOne, amountIn, sqrtPriceLimitX96 }) {
-      const args = [pool.poolAddress, zeroForOne, amountIn, sqrtPriceLimitX96];
-      return parseSingletonSwap(pool, await poolManager.write('swap', args));
-    },
+    buildSwap: (
+      { poolAddress },
+      { zeroForOne, amountIn, sqrtPriceLimitX96 },
+    ) => ({
+      to: poolManager.address,
+      data: poolManager.encode('swap', [
+        poolAddress,
+        zeroForOne,
+        amountIn,
+        sqrtPriceLimitX96,
+      ]),
+    }),
+
+    parseSwap: parseSingletonSwap,
 
     setSwapFee: ({ poolAddress }, feePips) =>
       poolManager.write('setSwapFee', [poolAddress, feePips]),

@@ -142,14 +142,16 @@ export function createUniswapV4Adapter(
 
     getSlot0: ({ poolAddress }) => stateView.read('getSlot0', [poolAddress]),
 
-    async executeSwap(pool, { zeroForOne, amountIn, sqrtPriceLimitX96 }) {
-      const logs = await router.write('swapV4', [
+    buildSwap: (pool, { zeroForOne, amountIn, sqrtPriceLimitX96 }) => ({
+      to: router.address,
+      data: router.encode('swapV4', [
         poolManager.address,
         getV4PoolKey(pool),
         [zeroForOne, -amountIn, sqrtPriceLimitX96],
-      ]);
-      return parseSingletonSwap(pool, logs);
-    },
+      ]),
+    }),
+
+    parseSwap: parseSingletonSwap,
 
     setSwapFee: ({ poolAddress }, feePips) =>
       hook.write('setSwapFee', [poolAddress, feePips]),

@@ -16,16 +16,26 @@ const LIQUIDITY_WORD_INDEX = 7;
 export function createV3PoolCalls(
   client: LocalClient,
   poolContractName: string,
-): Pick<ProtocolAdapter, 'getSlot0' | 'executeSwap'> {
+): Pick<ProtocolAdapter, 'getSlot0' | 'buildSwap' | 'parseSwap'> {
   const router = getContract(client, 'TestRouter', ROUTER_ADDRESS);
   return {
     getSlot0: pool =>
       getContract(client, poolContractName, pool.poolAddress).read('slot0'),
 
-    async executeSwap(pool, { zeroForOne, amountIn, sqrtPriceLimitX96 }) {
-      const args = [pool.poolAddress, zeroForOne, amountIn, sqrtPriceLimitX96];
-      return parseV3Swap(pool, await router.write('swapV3', args));
-    },
+    buildSwap: (
+      { poolAddress },
+      { zeroForOne, amountIn, sqrtPriceLimitX96 },
+    ) => ({
+      to: router.address,
+      data: router.encode('swapV3', [
+        poolAddress,
+        zeroForOne,
+        amountIn,
+        sqrtPriceLimitX96,
+      ]),
+    }),
+
+    parseSwap: parseV3Swap,
   };
 }
 
