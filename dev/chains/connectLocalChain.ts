@@ -1,10 +1,5 @@
 import type { NetworkId } from '@rangebell/core';
-import {
-  advanceTime,
-  mineBlocks,
-  setTime,
-  takeSnapshot,
-} from './actions/blocks';
+import * as blocks from './actions/blocks';
 import { registerEnsName } from './actions/ens';
 import { mintPosition, mintPositions } from './actions/minting';
 import * as pools from './actions/pools';
@@ -62,11 +57,12 @@ export function connectLocalChain(network: NetworkId, url: string) {
     claimReward: bindClient(staking.claimReward),
     deferGaugeReward: bindClient(staking.deferGaugeReward),
 
-    setTime: bindClient(setTime),
-    advanceTime: bindClient(advanceTime),
-    mineBlocks: bindClient(mineBlocks),
+    setTime: bindClient(blocks.setTime),
+    advanceTime: bindClient(blocks.advanceTime),
+    freezeClock: bindClient(blocks.freezeClock),
+    mineBlocks: bindClient(blocks.mineBlocks),
     skipBlocks: bindClient(skipBlocks),
-    takeSnapshot: bindClient(takeSnapshot),
+    takeSnapshot: bindClient(blocks.takeSnapshot),
   };
 }
 

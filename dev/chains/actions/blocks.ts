@@ -12,17 +12,22 @@ export async function mineBlocks(client: LocalClient, blockCount: number) {
   await client.mine({ blocks: blockCount });
 }
 
-/** Moves the chain's clock forward and mines a block at the new time. */
-export async function advanceTime(client: LocalClient, durationMs: number) {
-  await client.increaseTime({ seconds: Math.round(durationMs / SECOND_MS) });
-  await mineBlocks(client, 1);
-}
-
 /** Mines a block at `time`, in epoch milliseconds. The chain's clock runs on from there. */
 export async function setTime(client: LocalClient, time: number) {
   const timestamp = BigInt(Math.floor(time / SECOND_MS));
   await client.setNextBlockTimestamp({ timestamp });
   await mineBlocks(client, 1);
+}
+
+/** Mines a block durationMs after the head block. */
+export async function advanceTime(client: LocalClient, durationMs: number) {
+  const { timestamp } = await client.getBlock();
+  await setTime(client, Number(timestamp) * SECOND_MS + durationMs);
+}
+
+/** From now on, only setTime and advanceTime change the block timestamp. */
+export async function freezeClock(client: LocalClient) {
+  await client.setBlockTimestampInterval({ interval: 0 });
 }
 
 /** Returns a function that restores the current state, any number of times. */

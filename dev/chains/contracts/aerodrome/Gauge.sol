@@ -15,7 +15,8 @@ abstract contract Gauge {
     TestToken internal immutable emissionToken;
     AerodromePool public pool;
     mapping(address staker => EnumerableSet.UintSet) private stakes;
-    mapping(uint256 tokenId => uint256) private paidGrowthX128;
+    /// The reward growth at the last deposit or claim.
+    mapping(uint256 tokenId => uint256) public rewardGrowthInside;
 
     constructor(AerodromePositionManager nft_, TestToken emissionToken_) {
         nft = nft_;
@@ -48,7 +49,7 @@ abstract contract Gauge {
         stakes[staker].add(tokenId);
         AerodromePositionManager.Position memory position = nft.positions(tokenId);
         pool.trackRange(position.tickLower, position.tickUpper);
-        paidGrowthX128[tokenId] = getRewardGrowth(tokenId);
+        rewardGrowthInside[tokenId] = getRewardGrowth(tokenId);
         return position.liquidity;
     }
 
@@ -61,14 +62,14 @@ abstract contract Gauge {
 
     function getAccruedReward(address staker, uint256 tokenId) internal view returns (uint256) {
         require(stakedContains(staker, tokenId), "NA");
-        uint256 growthX128 = getRewardGrowth(tokenId) - paidGrowthX128[tokenId];
+        uint256 growthX128 = getRewardGrowth(tokenId) - rewardGrowthInside[tokenId];
         return FullMath.mulDiv(growthX128, nft.positions(tokenId).liquidity, 1 << 128);
     }
 
     /// Returns the caller's accrued reward and resets it to zero.
     function takeAccruedReward(uint256 tokenId) internal returns (uint256 reward) {
         reward = getAccruedReward(msg.sender, tokenId);
-        paidGrowthX128[tokenId] = getRewardGrowth(tokenId);
+        rewardGrowthInside[tokenId] = getRewardGrowth(tokenId);
     }
 
     function getRewardGrowth(uint256 tokenId) private view returns (uint256) {
