@@ -39,3 +39,15 @@ export function deleteDevicesWithToken(
     devices.forEach(device => transaction.delete(device.ref));
   });
 }
+
+export async function hasDeviceSeenSince(
+  db: Firestore,
+  userId: string,
+  time: number,
+): Promise<boolean> {
+  const devices = await getDevicesCollection(db, userId)
+    .where('lastSeen', '>', new Date(time))
+    .limit(1)
+    .get();
+  return !devices.empty;
+}

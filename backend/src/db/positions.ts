@@ -1,11 +1,15 @@
 import { performanceCheckpointSchema, positionSchema } from '@rangebell/core';
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import { createConverter } from './converter';
 import { getUserRef } from './users';
+import type { WalletKey } from './wallets';
+
+/** Keeps a transaction well under Firestore's 10 MiB request limit. */
+export const POSITIONS_PER_TRANSACTION = 400;
 
 /** The checkpoint shares the position's document, so it costs no further read or write. */
-const storedPositionSchema = positionSchema.extend({
+export const storedPositionSchema = positionSchema.extend({
   checkpoint: performanceCheckpointSchema.optional(),
 });
 export type StoredPosition = z.output<typeof storedPositionSchema>;
@@ -16,4 +20,29 @@ export function getPositionsCollection(db: Firestore, userId: string) {
   return getUserRef(db, userId)
     .collection('positions')
     .withConverter(positionConverter);
+}
+
+/** Omits the ids that have no document. */
+export async function readPositions(
+  db: Firestore,
+  transaction: Transaction,
+  userId: string,
+  positionIds: string[],
+): Promise<StoredPosition[]> {
+  if (positionIds.length === 0) {
+    return [];
+  }
+  const collection = getPositionsCollection(db, userId);
+  const snapshots = await transaction.getAll(
+    ...positionIds.map(id => collection.doc(id)),
+  );
+  return snapshots.flatMap(snapshot => snapshot.data() ?? []);
+}
+
+export function queryWalletPositions(db: Firestore, key: WalletKey) {
+  return getPositionsCollection(db, key.userId).where(
+    'walletId',
+    '==',
+    key.address,
+  );
 }

@@ -1,5 +1,5 @@
 import { userSchema } from '@rangebell/core';
-import type { Firestore } from 'firebase-admin/firestore';
+import { FieldPath, type Firestore } from 'firebase-admin/firestore';
 import { createConverter } from './converter';
 
 const userConverter = createConverter(userSchema);
@@ -10,4 +10,18 @@ export function getUsersCollection(db: Firestore) {
 
 export function getUserRef(db: Firestore, userId: string) {
   return getUsersCollection(db).doc(userId);
+}
+
+/** Pass null as afterUserId for the first page. */
+export async function listUserIds(
+  db: Firestore,
+  afterUserId: string | null,
+  maxCount: number,
+): Promise<string[]> {
+  const query = getUsersCollection(db)
+    .orderBy(FieldPath.documentId())
+    .select()
+    .limit(maxCount);
+  const page = afterUserId === null ? query : query.startAfter(afterUserId);
+  return (await page.get()).docs.map(user => user.id);
 }

@@ -4,7 +4,7 @@ import { addressSchema, datetimeSchema, networkIdSchema } from './fields';
 export const MAX_WALLET_LABEL_LENGTH = 32;
 export const MAX_POSITIONS_PER_WALLET = 25_000;
 
-const networkScanSchema = z.object({
+export const networkScanSchema = z.object({
   state: z.enum([
     'done',
     /** No endpoint answered, or none is configured. */

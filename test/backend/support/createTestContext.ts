@@ -22,6 +22,10 @@ export interface TestContext extends BackendContext {
   dispose: () => Promise<void>;
 }
 
+/** A test context whose chain reader may have been replaced. */
+export type PipelineContext = Omit<TestContext, 'chainReader'> &
+  Pick<BackendContext, 'chainReader'>;
+
 /** Connects to an empty project on the emulators. */
 export function createTestContext(): TestContext {
   assert(

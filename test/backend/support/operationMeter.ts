@@ -33,24 +33,21 @@ function countReads(response: FirestoreResponse): number {
 
 function createCountingInterceptor(totals: OperationCounts): Interceptor {
   return (options, nextCall) => {
-    // A query without results is billed as one read.
-    const minimumReadCount = /Query$|\/List/.test(
-      options.method_definition.path,
-    )
-      ? 1
-      : 0;
-    let readCount = 0;
+    // A query is billed one read even without results.
+    const isQuery = /Query$|\/List/.test(options.method_definition.path);
+    let prepaidReadCount = isQuery ? 1 : 0;
+    totals.readCount += prepaidReadCount;
+
     return new InterceptingCall(nextCall(options), {
       start: (metadata, _listener, startCall) =>
         startCall(metadata, {
-          onReceiveMessage(response: FirestoreResponse, next) {
-            readCount += countReads(response);
-            totals.writeCount += response.writeResults?.length ?? 0;
+          // A failed call yields a null response.
+          onReceiveMessage(response: FirestoreResponse | null, next) {
+            const readCount = countReads(response ?? {});
+            totals.readCount += Math.max(0, readCount - prepaidReadCount);
+            totals.writeCount += response?.writeResults?.length ?? 0;
+            prepaidReadCount = Math.max(0, prepaidReadCount - readCount);
             next(response);
-          },
-          onReceiveStatus(status, next) {
-            totals.readCount += Math.max(readCount, minimumReadCount);
-            next(status);
           },
         }),
     });

@@ -1,0 +1,45 @@
+import { MINUTE_MS, networkIdSchema } from '@rangebell/core';
+import { z } from 'zod';
+import type { BackendContext } from '../../context';
+import { walletKeySchema } from '../../db/wallets';
+import { findWatchRecord } from '../../db/watchRecordQueries';
+import { applyWorkBudget } from '../wallets/workBudget';
+import { logSession } from './logSession';
+import { createSyncSession } from './syncSession';
+import { deliverSessionAlerts, isLargeWallet, syncWallet } from './syncWallet';
+
+const SCAN_READ_TIMEOUT_MS = 2 * MINUTE_MS;
+
+export const scanRequestSchema = walletKeySchema.extend({
+  networks: z.array(networkIdSchema),
+  rewriteFigures: z.boolean(),
+  scheduledAt: z.number(),
+});
+export type ScanRequest = z.output<typeof scanRequestSchema>;
+
+/** Syncs a wallet's networks in parallel. Each result is stored as soon as it arrives. */
+export async function scanWallet(
+  context: BackendContext,
+  request: ScanRequest,
+): Promise<void> {
+  const record = await findWatchRecord(context.db, request);
+  if (!record) {
+    return;
+  }
+  const session = createSyncSession(context, {
+    readTimeoutMs: SCAN_READ_TIMEOUT_MS,
+    maxDurationMs: SCAN_READ_TIMEOUT_MS,
+    rewriteFigures: request.rewriteFigures,
+  });
+  const syncedRecords = await Promise.all(
+    request.networks.map(async network => {
+      const synced = await syncWallet(session, record, network);
+      await deliverSessionAlerts(session, record.userId);
+      return synced;
+    }),
+  );
+  if (!isLargeWallet(record) && syncedRecords.some(isLargeWallet)) {
+    await applyWorkBudget(context, record.userId);
+  }
+  logSession(session, 'scanWallet');
+}

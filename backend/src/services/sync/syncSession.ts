@@ -1,0 +1,93 @@
+import {
+  getUnwatchedMs,
+  type NetworkId,
+  type ReadOptions,
+  type TokenPrices,
+} from '@rangebell/core';
+import { memoize, sumBy, TimeoutError } from 'es-toolkit';
+import pLimit, { type Limit } from 'p-limit';
+import type { BackendContext } from '../../context';
+import { getNetworkCheckRef } from '../../db/networkChecks';
+import type { WalletKey } from '../../db/wallets';
+import type { WatchRecordList } from '../../db/watchRecordQueries';
+import type { WatchRecord } from '../../db/watchRecords';
+import { getTokenPrices } from '../pools/getTokenPrices';
+
+export type SyncOptions = {
+  /** The timeout of each chain read. */
+  readTimeoutMs: number;
+  /** No chain read starts later than this after the session. */
+  maxDurationMs: number;
+  /** Also rewrites unchanged positions that are open or still owed money. */
+  rewriteFigures: boolean;
+};
+
+/** What a position's figures need besides its chain reading. */
+export type FigureInputs = { prices: TokenPrices; unwatchedMs: number };
+
+/** The state that the syncs of one function invocation share. */
+export type SyncSession = SyncOptions & {
+  context: BackendContext;
+  startedAt: number;
+  loadFigureInputs: (network: NetworkId) => Promise<FigureInputs>;
+  /** A wallet's networks share one watch record, so parallel commits would abort each other. */
+  getCommitLock: (wallet: WalletKey) => Limit;
+  /** The users to whose outbox a commit has appended. */
+  userIdsToAlert: Set<string>;
+  stats: {
+    positionCount: number;
+    changeCount: number;
+    pushCount: number;
+    failures: { network?: NetworkId; error: unknown }[];
+  };
+};
+
+async function loadFigureInputs(
+  context: BackendContext,
+  network: NetworkId,
+): Promise<FigureInputs> {
+  const [prices, lastCheck] = await Promise.all([
+    getTokenPrices(context, network),
+    getNetworkCheckRef(context.db, network).get(),
+  ]);
+  const unwatchedMs = getUnwatchedMs(
+    lastCheck.data() ?? null,
+    context.getNow(),
+  );
+  return { prices, unwatchedMs };
+}
+
+export function createSyncSession(
+  context: BackendContext,
+  options: SyncOptions,
+): SyncSession {
+  return {
+    ...options,
+    context,
+    startedAt: context.getNow(),
+    loadFigureInputs: memoize(network => loadFigureInputs(context, network)),
+    getCommitLock: memoize((_wallet: WalletKey) => pLimit(1), {
+      getCacheKey: wallet => `${wallet.userId}/${wallet.address}`,
+    }),
+    userIdsToAlert: new Set(),
+    stats: { positionCount: 0, changeCount: 0, pushCount: 0, failures: [] },
+  };
+}
+
+/** Returns the records of a query result and adds it to the session's stats. */
+export function takeRecords(
+  { stats }: SyncSession,
+  { records, errors }: WatchRecordList,
+): WatchRecord[] {
+  stats.positionCount += sumBy(records, record => record.positionCount);
+  stats.failures.push(...errors.map(error => ({ error })));
+  return records;
+}
+
+/** Throws once the session has run for maxDurationMs. */
+export function createReadOptions(session: SyncSession): ReadOptions {
+  if (session.context.getNow() - session.startedAt > session.maxDurationMs) {
+    throw new TimeoutError('The session exceeded maxDurationMs');
+  }
+  return { signal: AbortSignal.timeout(session.readTimeoutMs) };
+}

@@ -1,0 +1,23 @@
+import type { GetContext } from '../context';
+import { checkShard } from '../services/checks/checkShard';
+import { CHECK_PERIOD_MS, dropOlderThan } from '../services/checks/periods';
+import { shardSchema, type Shard } from '../services/checks/shards';
+import { defineTask, type Task } from '../taskQueue';
+
+export const checkShardTask: Task<Shard> = {
+  name: 'checkShard',
+  payloadSchema: shardSchema,
+  options: {
+    maxInstances: 50,
+    concurrency: 1,
+    memory: '512MiB',
+    timeoutSeconds: 300,
+    rateLimits: { maxConcurrentDispatches: 50 },
+    retryConfig: { maxAttempts: 3, minBackoffSeconds: 10 },
+  },
+  run: dropOlderThan(CHECK_PERIOD_MS, checkShard),
+};
+
+export function defineCheckShard(getContext: GetContext) {
+  return defineTask(getContext, checkShardTask);
+}

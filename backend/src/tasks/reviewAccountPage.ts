@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import type { GetContext } from '../context';
+import { listUserIds } from '../db/users';
+import { reviewAccounts } from '../services/wallets/idleAccounts';
+import { defineTask, type Task } from '../taskQueue';
+
+const USERS_PER_PAGE = 100;
+
+export const reviewAccountPageTask: Task<{ afterUserId: string | null }> = {
+  name: 'reviewAccountPage',
+  payloadSchema: z.object({ afterUserId: z.string().nullable() }),
+  options: {
+    maxInstances: 1,
+    memory: '512MiB',
+    timeoutSeconds: 540,
+    retryConfig: { maxAttempts: 3, minBackoffSeconds: 60 },
+  },
+  async run(context, { afterUserId }) {
+    const userIds = await listUserIds(context.db, afterUserId, USERS_PER_PAGE);
+    await reviewAccounts(context, userIds);
+    const lastUserId = userIds.at(-1);
+    if (lastUserId) {
+      await context.taskQueue.enqueue(reviewAccountPageTask, {
+        afterUserId: lastUserId,
+      });
+    }
+  },
+};
+
+export function defineReviewAccountPage(getContext: GetContext) {
+  return defineTask(getContext, reviewAccountPageTask);
+}
