@@ -84,7 +84,7 @@ service cloud.firestore {
             && wallet.address == walletId
             && wallet.userId == userId
             && isOptionalText(wallet.label, 32)
-            && wallet.createdAt is timestamp
+            && wallet.createdAt == request.time
             && wallet.scanState == 'pending';
         }
 

@@ -50,6 +50,7 @@ test.each<[DocumentName, object]>([
   ['device', { pushToken: 1 }],
   ['device', { lastSeen: null }],
   ['wallet', { role: 'admin' }],
+  ['wallet', { createdAt: new Date(0) }],
   ['wallet', { scanState: 'done' }],
   ['wallet', { lastScanAt: new Date(0) }],
   ['wallet', { networkScans: {} }],

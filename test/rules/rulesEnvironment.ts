@@ -57,6 +57,7 @@ export function setUpRulesEnvironment() {
   afterAll(() => Promise.all([environment.cleanup(), serverDb.terminate()]));
 
   return {
+    serverDb,
     getClient: (actor: Actor) => clients[actor],
     /** Null deletes the document. */
     writeAsServer: (path: string, data: object | null) =>
