@@ -5,10 +5,8 @@ import {
   type NetworkId,
 } from '@rangebell/core';
 import { useNavigation } from '@react-navigation/native';
-import { union } from 'es-toolkit';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
-import { useAutoRefresh } from '../../hooks/positions/useAutoRefresh';
 import { useNetworkChecks } from '../../hooks/positions/useNetworkChecks';
 import { useWallets } from '../../hooks/wallets/useWallets';
 import Banner from '../common/Banner';
@@ -27,16 +25,12 @@ export default function NetworkBanner() {
   const isOnline = useIsOnline();
   const { data: wallets = [] } = useWallets();
   const { data: checks = [], dataUpdatedAt: checksReadAt } = useNetworkChecks();
-  const { data: lastRefresh } = useAutoRefresh();
   if (!isOnline || wallets.length === 0) {
     return null;
   }
 
   // Judged at checksReadAt, so that an old cache does not look like an outage.
-  const networks = union(
-    getUnreachableNetworks(wallets, checks, checksReadAt),
-    lastRefresh?.failedNetworks ?? [],
-  );
+  const networks = getUnreachableNetworks(wallets, checks, checksReadAt);
   if (networks.length > 0) {
     return <Banner icon={TriangleAlert} message={describeOutage(networks)} />;
   }

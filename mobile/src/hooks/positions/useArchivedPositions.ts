@@ -11,6 +11,7 @@ import {
   fetchArchivePage,
 } from '../../api/archivedPositions';
 import { useAccount } from '../../store/useAccount';
+import { countStoredPositions } from '../../utils/countStoredPositions';
 import { useFolderItems } from '../folders/useFolderItems';
 import { useWallets } from '../wallets/useWallets';
 import { getArchiveFilter } from './getArchiveFilter';
@@ -51,10 +52,7 @@ export function useArchivedPositions(
   });
 
   // The archive has no listener. Any change to it also changes one of these counts.
-  const storedCount = sumBy(
-    wallets.flatMap(wallet => Object.values(wallet.networkScans)),
-    scan => scan.positionCount,
-  );
+  const storedCount = sumBy(wallets, countStoredPositions);
   useEffect(() => {
     queryClient.invalidateQueries({ queryKey: ARCHIVE_QUERY_KEY });
   }, [queryClient, storedCount, activePositions.length, items.length]);

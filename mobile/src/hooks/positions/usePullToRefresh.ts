@@ -17,24 +17,24 @@ function describeAge(refreshedAt: number): string {
 
 /** notice briefly says why a pull did not refresh: offline, failed, or inside the rate limit. */
 export function usePullToRefresh() {
-  const { data: lastRefresh, isFetching, refetch } = useAutoRefresh();
+  const { data: lastRefreshedAt, isFetching, refetch } = useAutoRefresh();
 
   async function refreshOrDescribeAge(): Promise<string | undefined> {
     const pulledAt = Date.now();
     if (
       !isFetching &&
-      lastRefresh &&
-      pulledAt - lastRefresh.refreshedAt < REFRESH_INTERVAL_MS
+      lastRefreshedAt &&
+      pulledAt - lastRefreshedAt < REFRESH_INTERVAL_MS
     ) {
-      return describeAge(lastRefresh.refreshedAt);
+      return describeAge(lastRefreshedAt);
     }
     // cancelRefetch: false joins a running request.
-    const { data } = await refetch({
+    const { data: refreshedAt } = await refetch({
       cancelRefetch: false,
       throwOnError: true,
     });
-    return data && data.refreshedAt < pulledAt
-      ? describeAge(data.refreshedAt)
+    return refreshedAt && refreshedAt < pulledAt
+      ? describeAge(refreshedAt)
       : undefined;
   }
 
