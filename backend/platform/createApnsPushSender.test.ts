@@ -1,4 +1,5 @@
 import { generateKeyPairSync, verify } from 'node:crypto';
+import { logger } from 'firebase-functions/logger';
 import {
   startApnsServer,
   type ApnsReply,
@@ -14,6 +15,8 @@ const signingKeys = generateKeyPairSync('ec', {
   publicKeyEncoding: { type: 'spki', format: 'pem' },
   privateKeyEncoding: { type: 'pkcs8', format: 'pem' },
 });
+
+const logWarning = jest.spyOn(logger, 'warn').mockImplementation();
 
 async function sendOnePush(
   replies: ApnsReply[],
@@ -85,6 +88,15 @@ test.each([
   const { result } = await sendOnePush([{ status, reason }]);
 
   expect(result).toBe(expectedResult);
+});
+
+test('a rejection is logged with its reason and without the device token', async () => {
+  await sendOnePush([{ status: 400, reason: 'BadTopic' }]);
+
+  expect(logWarning).toHaveBeenLastCalledWith('APNs did not accept a push', {
+    status: 400,
+    reason: 'BadTopic',
+  });
 });
 
 test('a transient 429 is retried', async () => {

@@ -9,7 +9,7 @@ import {
   type PushResult,
   type PushSender,
 } from '@rangebell/core';
-import * as logger from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 
 /** The token becomes part of the request path, and a client supplies it. */
 const DEVICE_TOKEN_PATTERN = /^[0-9a-f]+$/i;

@@ -1,4 +1,7 @@
+import { logger } from 'firebase-functions/logger';
 import { createPushSender } from './createPushSender';
+
+const logError = jest.spyOn(logger, 'error').mockImplementation();
 
 test.each([undefined, '', 'none'])(
   'a send fails when APNS_KEY is %p',
@@ -11,5 +14,8 @@ test.each([undefined, '', 'none'])(
     });
 
     expect(await sender.send('ab'.repeat(32), 'Title', 'Body')).toBe('failed');
+    expect(logError).toHaveBeenLastCalledWith('APNs is not configured', {
+      invalidSettings: ['APNS_KEY'],
+    });
   },
 );

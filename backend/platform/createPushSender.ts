@@ -1,5 +1,5 @@
 import type { PushSender } from '@rangebell/core';
-import * as logger from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 import { z } from 'zod';
 import { createApnsPushSender } from './createApnsPushSender';
 

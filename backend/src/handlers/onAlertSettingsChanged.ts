@@ -2,6 +2,7 @@ import type { User } from '@rangebell/core';
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 import type { GetContext } from '../context';
 import { reviewHeldAlerts } from '../services/alerts/reviewHeldAlerts';
+import { TRIGGER_OPTIONS } from './triggerOptions';
 
 const POLICY_FIELDS: (keyof User)[] = [
   'alertsEnabled',
@@ -12,12 +13,7 @@ const POLICY_FIELDS: (keyof User)[] = [
 
 export function defineOnAlertSettingsChanged(getContext: GetContext) {
   return onDocumentUpdated(
-    {
-      document: 'users/{userId}',
-      maxInstances: 10,
-      memory: '512MiB',
-      timeoutSeconds: 180,
-    },
+    { ...TRIGGER_OPTIONS, document: 'users/{userId}' },
     async ({ data, params }) => {
       const hasPolicyChanged = POLICY_FIELDS.some(
         field => data?.before.get(field) !== data?.after.get(field),

@@ -1,6 +1,7 @@
-import * as logger from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 import { z } from 'zod';
 import type { GetContext } from '../context';
+import { describeError } from '../describeError';
 import { deliverAlerts } from '../services/alerts/deliverAlerts';
 import { defineTask, type Task } from '../taskQueue';
 
@@ -19,7 +20,9 @@ export const deliverAlertsTask: Task<{ userIds: string[] }> = {
     Promise.all(
       userIds.map(userId =>
         deliverAlerts(context, userId).catch(error =>
-          logger.error('Alert delivery failed', error),
+          logger.error('Alert delivery failed', {
+            error: describeError(error),
+          }),
         ),
       ),
     ),

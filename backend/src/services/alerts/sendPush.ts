@@ -1,7 +1,8 @@
 import type { Push, PushResult } from '@rangebell/core';
-import * as logger from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 import type { BackendContext } from '../../context';
 import { deleteDevicesWithToken } from '../../db/devices';
+import { describeError } from '../../describeError';
 
 async function sendToToken(
   { db, pushSender }: BackendContext,
@@ -16,7 +17,7 @@ async function sendToToken(
     }
     return result;
   } catch (error) {
-    logger.error('Sending a push threw', error);
+    logger.error('Push send failed', { error: describeError(error) });
     return 'failed';
   }
 }
