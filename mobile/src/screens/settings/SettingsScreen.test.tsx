@@ -1,0 +1,131 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildUser } from '../../../../test/fixtures';
+import { createTestDevice } from '../../../../test/mobile/createTestDevice';
+import { renderWithApp } from '../../../../test/mobile/renderWithApp';
+import { callFunction } from '../../api/callFunction';
+import { updateUser } from '../../api/user';
+import SettingsScreen from './SettingsScreen';
+
+jest.mock('../../api/callFunction');
+jest.mock('../../api/user', () => ({
+  ...jest.requireActual('../../api/user'),
+  updateUser: jest.fn(),
+}));
+
+beforeEach(() => jest.clearAllMocks());
+
+async function press(text: string) {
+  fireEvent.press(await screen.findByText(text));
+}
+
+describe('with notifications denied', () => {
+  const BANNER_TEXT = 'Alerts off — enable notifications in system settings';
+
+  async function renderDenied() {
+    const device = createTestDevice();
+    device.pushChannel.getPermission.mockResolvedValue('denied');
+    await renderWithApp(SettingsScreen, { device });
+    await screen.findByText(BANNER_TEXT);
+    return device;
+  }
+
+  test('the banner opens system settings', async () => {
+    const device = await renderDenied();
+
+    await press(BANNER_TEXT);
+
+    await waitFor(() => expect(device.openSystemSettings).toHaveBeenCalled());
+  });
+
+  test('the banner clears when the user returns with permission', async () => {
+    const device = await renderDenied();
+
+    focusManager.setFocused(false);
+    device.pushChannel.getPermission.mockResolvedValue('granted');
+    focusManager.setFocused(true);
+
+    await waitFor(() =>
+      expect(screen.queryByText(BANNER_TEXT)).not.toBeOnTheScreen(),
+    );
+  });
+});
+
+test('a change made offline is refused inline', async () => {
+  await renderWithApp(SettingsScreen, { isOnline: false });
+
+  fireEvent(screen.getByLabelText('Range alerts'), 'valueChange', false);
+
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  expect(updateUser).not.toHaveBeenCalled();
+});
+
+describe('quiet hours', () => {
+  async function pickEndTime(hour: number) {
+    const user = buildUser({ quietStart: '22:00', quietEnd: '07:00' });
+    const { device } = await renderWithApp(SettingsScreen, { user });
+    await press('22:00 to 07:00');
+    await press('Until');
+    await act(async () =>
+      device.TimePicker.mock.lastCall?.[0].onConfirm(
+        new Date(2027, 0, 1, hour),
+      ),
+    );
+  }
+
+  test('a picked time is saved', async () => {
+    await pickEndTime(6);
+
+    await waitFor(() =>
+      expect(updateUser).toHaveBeenCalledWith(expect.anything(), {
+        quietStart: '22:00',
+        quietEnd: '06:00',
+      }),
+    );
+  });
+
+  test('an end equal to the start is refused', async () => {
+    await pickEndTime(22);
+
+    expect(
+      screen.getByText('Choose different start and end times.'),
+    ).toBeOnTheScreen();
+    expect(updateUser).not.toHaveBeenCalled();
+  });
+});
+
+test('a test alert that reaches no device is shown as a failure', async () => {
+  jest.mocked(callFunction).mockResolvedValue({ acceptedDeviceCount: 0 });
+  await renderWithApp(SettingsScreen);
+
+  await press('Send a test alert');
+
+  expect(await screen.findByText(/couldn't be delivered/)).toBeOnTheScreen();
+});
+
+describe('Delete my data', () => {
+  test('does nothing when the confirmation is canceled', async () => {
+    const { device } = await renderWithApp(SettingsScreen);
+    device.confirmAction.mockResolvedValue(false);
+
+    await act(async () => fireEvent.press(screen.getByText('Delete my data')));
+
+    expect(device.confirmAction).toHaveBeenCalled();
+    expect(callFunction).not.toHaveBeenCalled();
+  });
+
+  test('keeps the account after a failure, so that Retry can finish', async () => {
+    jest
+      .mocked(callFunction)
+      .mockRejectedValueOnce(new Error('internal'))
+      .mockResolvedValue(null);
+    const { account } = await renderWithApp(SettingsScreen);
+    await press('Delete my data');
+    await screen.findByText('Retry');
+    expect(account.resetAccount).not.toHaveBeenCalled();
+
+    await press('Retry');
+
+    await waitFor(() => expect(account.resetAccount).toHaveBeenCalled());
+  });
+});
