@@ -1,7 +1,6 @@
 export const HOST = '127.0.0.1';
 export const PROJECT_ID = 'demo-rangebell';
 
-/** The emulator ports match dev/emulators/firebase.json. */
 export const PORTS = {
   app: 5173,
   devApi: 5174,

@@ -1,0 +1,30 @@
+import { SECOND_MS } from '@rangebell/core';
+import { randomInt, sample } from 'es-toolkit';
+import { DEMO_POOLS } from '../chains';
+import { connectDemoChain, LOCAL_NETWORKS } from './demoChains';
+import { JOB_INTERVALS_MS, JOB_NAMES, runJob } from './jobs';
+import type { Teardown } from './teardown';
+
+const SWAP_INTERVAL_MS = 10 * SECOND_MS;
+const MAX_SWAP_TICKS = 4;
+
+async function swapInRandomPool(): Promise<void> {
+  const { network, pool } = sample(DEMO_POOLS);
+  if (LOCAL_NETWORKS.includes(network)) {
+    const chain = connectDemoChain(network);
+    const tickOffset = sample([-1, 1]) * randomInt(1, MAX_SWAP_TICKS + 1);
+    await chain.swapToTick(pool, (await chain.getPoolTick(pool)) + tickOffset);
+  }
+}
+
+export function startSchedules(teardown: Teardown): void {
+  function scheduleAction(action: () => Promise<void>, intervalMs: number) {
+    const timer = setInterval(() => action().catch(console.error), intervalMs);
+    teardown.add(() => clearInterval(timer));
+  }
+
+  for (const name of JOB_NAMES) {
+    scheduleAction(() => runJob(name), JOB_INTERVALS_MS[name]);
+  }
+  scheduleAction(swapInRandomPool, SWAP_INTERVAL_MS);
+}
