@@ -1,51 +1,31 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import type {
-  Folder,
-  FolderItem,
-  Position,
-  User,
-  Wallet,
-} from '@rangebell/core';
 import {
   createNavigationContainerRef,
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import {
-  onlineManager,
-  QueryClient,
-  QueryClientProvider,
-  type QueryKey,
-} from '@tanstack/react-query';
+import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { renderAsync } from '@testing-library/react-native';
 import { isValidElement, type ElementType, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DeviceContext } from '../../mobile/src/device';
-import { USER_QUERY_KEY } from '../../mobile/src/hooks/account/useUser';
-import { FOLDER_ITEMS_QUERY_KEY } from '../../mobile/src/hooks/folders/useFolderItems';
-import { FOLDERS_QUERY_KEY } from '../../mobile/src/hooks/folders/useFolders';
-import { ACTIVE_POSITIONS_QUERY_KEY } from '../../mobile/src/hooks/positions/useActivePositions';
-import { WALLETS_QUERY_KEY } from '../../mobile/src/hooks/wallets/useWallets';
 import {
   DEFAULT_PREFERENCES,
   PreferencesProvider,
   type Preferences,
 } from '../../mobile/src/store/preferences';
 import { AccountContext } from '../../mobile/src/store/useAccount';
-import { buildUser, USER_ID } from '../fixtures';
+import { USER_ID } from '../fixtures';
+import {
+  createSeededQueryClient,
+  type CachedData,
+} from './createSeededQueryClient';
 import { createTestDevice, type TestDevice } from './createTestDevice';
 import { testSession } from './testSession';
 
-type Options = {
-  user?: User;
-  wallets?: Wallet[];
-  positions?: Position[];
-  folders?: Folder[];
-  folderItems?: FolderItem[];
-  /** Further cached results, as [queryKey, data] pairs. */
-  queries?: [QueryKey, unknown][];
+type Options = CachedData & {
   preferences?: Partial<Preferences>;
   params?: object;
   isOnline?: boolean;
@@ -63,24 +43,6 @@ const DESTINATION_NAMES = [
   'AlertHistory',
   'Privacy',
 ];
-
-function createSeededQueryClient(options: Options): QueryClient {
-  const queryClient = new QueryClient({
-    defaultOptions: {
-      queries: { gcTime: Infinity, retry: false },
-      mutations: { gcTime: Infinity },
-    },
-  });
-  queryClient.setQueryData(USER_QUERY_KEY, options.user ?? buildUser());
-  queryClient.setQueryData(WALLETS_QUERY_KEY, options.wallets ?? []);
-  queryClient.setQueryData(ACTIVE_POSITIONS_QUERY_KEY, options.positions ?? []);
-  queryClient.setQueryData(FOLDERS_QUERY_KEY, options.folders ?? []);
-  queryClient.setQueryData(FOLDER_ITEMS_QUERY_KEY, options.folderItems ?? []);
-  options.queries?.forEach(([queryKey, data]) =>
-    queryClient.setQueryData(queryKey, data),
-  );
-  return queryClient;
-}
 
 /** Renders an element, or a screen component with its route props, inside the app's providers. */
 export async function renderWithApp(

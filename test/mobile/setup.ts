@@ -43,3 +43,13 @@ timeoutManager.setTimeoutProvider({
   clearTimeout: timer => clearTimeout(timer),
   clearInterval: timer => clearInterval(timer),
 });
+
+/** Logged by bottom-sheet and draggable-flatlist about their own code. */
+const LIBRARY_WARNING_PATTERN =
+  /Dependencies should only be used on the web|scrollable node handle|InteractionManager/;
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!LIBRARY_WARNING_PATTERN.test(String(message))) {
+    logWarning(message, ...details);
+  }
+};

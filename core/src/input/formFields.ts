@@ -3,7 +3,9 @@ import { MAX_FOLDER_NAME_LENGTH, MAX_WALLET_LABEL_LENGTH } from '../documents';
 import { trimInvisibleCharacters } from './invisibleCharacters';
 import { WALLET_IMPORT_MESSAGES } from './planWalletImport';
 
-const trimmedTextSchema = z.string().overwrite(trimInvisibleCharacters);
+const trimmedTextSchema = z
+  .string()
+  .overwrite(text => trimInvisibleCharacters(text).replace(/\s+/g, ' '));
 
 /** Lengths are in UTF-16 code units, as the Firestore rules count them. An empty label is null. */
 export const walletLabelFieldSchema = trimmedTextSchema

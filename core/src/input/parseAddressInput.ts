@@ -13,7 +13,7 @@ export type AddressInput =
 const PREFIXED_ADDRESS_PATTERN =
   /^(?:[\w-]+:)*(?:pay-)?(0x[0-9a-f]{40})(?:@\d+)?(?:\?\S*)?$/;
 const URL_PATTERN = /^(?:https?:\/\/)?[\w-]+(?:\.[\w-]+)+\/\S*$/;
-const EMBEDDED_ADDRESS_PATTERN = /\b0x[0-9a-f]{40}\b/g;
+const EMBEDDED_ADDRESS_PATTERN = /0x[0-9a-f]{40}\b/g;
 const ENS_NAME_PATTERN = /^(?=.{1,255}$)(?:[^\s./:@]+\.)+eth$/;
 
 function findAddress(text: string): string | undefined {

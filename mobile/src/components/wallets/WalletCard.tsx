@@ -3,11 +3,12 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
+import { countStoredPositions } from '../../utils/countStoredPositions';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import SwipeableRow from '../common/SwipeableRow';
 import Touchable from '../common/Touchable';
-import { countFoundPositions, isScanning } from './describeScan';
+import { isScanning } from './describeScan';
 import IconNote from './IconNote';
 import ScanFailure from './ScanFailure';
 import ScanProgress from './ScanProgress';
@@ -27,7 +28,9 @@ export default function WalletCard({
   onDelete,
 }: Props) {
   const isEmpty =
-    wallet.scanState === 'done' && !totals && countFoundPositions(wallet) === 0;
+    wallet.scanState === 'done' &&
+    !totals &&
+    countStoredPositions(wallet) === 0;
   const hasStatus = wallet.scanState !== 'done' || isEmpty || wallet.throttled;
 
   return (

@@ -11,14 +11,15 @@ import WalletIcon from 'lucide-react-native/icons/wallet';
 import { StyleSheet, View } from 'react-native';
 import { useAmountMask } from '../../hooks/positions/useAmountMask';
 import { spacing } from '../../theme';
+import { countStoredPositions } from '../../utils/countStoredPositions';
 import AppText from '../common/AppText';
 import IconCircle from '../common/IconCircle';
-import { countFoundPositions, isScanning } from './describeScan';
+import { isScanning } from './describeScan';
 
 type Props = { wallet: Wallet; totals: PositionTotals | undefined };
 
 function describeCount({ wallet, totals }: Props): string | null {
-  const foundCount = countFoundPositions(wallet);
+  const foundCount = countStoredPositions(wallet);
   if (isScanning(wallet)) {
     return `${formatInteger(foundCount)} found`;
   }

@@ -13,11 +13,6 @@ export function isScanning({ scanState }: Wallet): boolean {
   return scanState === 'pending' || scanState === 'scanning';
 }
 
-/** Includes closed positions. */
-export function countFoundPositions({ networkScans }: Wallet): number {
-  return sumBy(Object.values(networkScans), scan => scan.positionCount);
-}
-
 function listNetworks(
   { networkScans }: Wallet,
   state: NetworkScan['state'],

@@ -6,7 +6,7 @@ import {
 } from '@rangebell/core';
 import { sumBy } from 'es-toolkit';
 import { useMemo } from 'react';
-import { countFoundPositions } from '../../components/wallets/describeScan';
+import { countStoredPositions } from '../../utils/countStoredPositions';
 import { useActivePositions } from '../positions/useActivePositions';
 import { useWallets } from '../wallets/useWallets';
 import { useFolderItems } from './useFolderItems';
@@ -22,7 +22,7 @@ export function useFolderSummary({
   const { data: wallets = [] } = useWallets();
   const archivedCount = Math.max(
     0,
-    sumBy(wallets, countFoundPositions) - positions.length,
+    sumBy(wallets, countStoredPositions) - positions.length,
   );
 
   return useMemo(() => {
