@@ -1,8 +1,9 @@
 import { NETWORKS, SECOND_MS, type Block } from '@rangebell/core';
 import type { RpcClient } from '../rpc/RpcClient';
-import { hasErrorKind } from '../rpc/RpcError';
 
-type BlockSource = Pick<RpcClient, 'network' | 'readBlock'>;
+type BlockSource = Pick<RpcClient, 'network'> & {
+  readBlock(blockNumber: number): Promise<Block | null>;
+};
 
 /** Searches by timestamp, because block times change. The network's block time only sizes the first step. */
 export async function findFirstBlockAt(
@@ -11,17 +12,9 @@ export async function findFirstBlockAt(
   head: Block,
 ): Promise<number> {
   async function isBeforeTime(blockNumber: number): Promise<boolean> {
-    try {
-      return (
-        blockNumber < 0 || (await client.readBlock(blockNumber)).time < time
-      );
-    } catch (error) {
-      // The block precedes the history that the node keeps.
-      if (hasErrorKind(error, 'missing_block')) {
-        return true;
-      }
-      throw error;
-    }
+    const block = blockNumber < 0 ? null : await client.readBlock(blockNumber);
+    // A missing block precedes the history that the node keeps.
+    return block === null || block.time < time;
   }
 
   const blockTimeMs = NETWORKS[client.network].blockTimeSeconds * SECOND_MS;

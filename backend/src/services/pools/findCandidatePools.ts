@@ -12,7 +12,7 @@ async function findRecentlyTradedPools(
 ): Promise<PoolRef[]> {
   const fromBlock = Math.max(
     previousState.blockNumber + 1,
-    hourBoundaries[0]?.blockNumber ?? 0,
+    hourBoundaries[0]?.blockNumber ?? head.number,
   );
   try {
     return await poolReader.findTradedPools(
