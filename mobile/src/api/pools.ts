@@ -20,8 +20,11 @@ import type { Session } from './firebase';
 
 export const POOL_PAGE_SIZE = 50;
 
+/** Pools are shared, so their queries need no user id. */
+type Connection = Pick<Session, 'firestore'>;
+
 /** Each combination of these filters and sort fields has an index in firestore.indexes.json. */
-export function buildPoolQuery({ firestore }: Session, filter: PoolFilter) {
+export function buildPoolQuery({ firestore }: Connection, filter: PoolFilter) {
   const { searchKey, network, dex, includeSmallPools } = filter;
   const conditions = compact([
     searchKey !== '' && where('searchKeys', 'array-contains', searchKey),
@@ -40,11 +43,11 @@ export function buildPoolQuery({ firestore }: Session, filter: PoolFilter) {
 
 /** Fetches the pools that follow previousPool, or the first page without it. */
 export async function fetchPoolPage(
-  session: Session,
+  connection: Connection,
   filter: PoolFilter,
   previousPool?: Pool,
 ): Promise<Pool[]> {
-  let pageQuery = buildPoolQuery(session, filter);
+  let pageQuery = buildPoolQuery(connection, filter);
   if (previousPool) {
     const sortValues = getPoolSortFields(filter).map(
       field => previousPool[field],

@@ -1,9 +1,5 @@
 import {
   addressSchema,
-  formatPercent,
-  formatPoolPrice,
-  formatPriceUnit,
-  formatUsdCompact,
   getPairName,
   getPoolExplorerUrl,
   getTokenPair,
@@ -11,16 +7,16 @@ import {
 } from '@rangebell/core';
 import { useNavigation } from '@react-navigation/native';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { Linking, View } from 'react-native';
-import PriceChart from '../chart/PriceChart';
-import AppText from '../common/AppText';
+import { Linking } from 'react-native';
 import Button from '../common/Button';
 import ListCard from '../common/ListCard';
-import ListRow from '../common/ListRow';
 import Sheet from '../common/Sheet';
+import TokenWarning from '../positionDetail/TokenWarning';
 import AddressRow from './AddressRow';
+import PoolFigureTiles from './PoolFigureTiles';
 import PoolIdentity from './PoolIdentity';
 import PoolPositions from './PoolPositions';
+import PoolPrice from './PoolPrice';
 
 type Props = { pool: Pool; onClose: () => void };
 
@@ -40,22 +36,9 @@ export default function PoolDetailSheet({ pool, onClose }: Props) {
       header={<PoolIdentity pool={pool} titleVariant="section" />}
       onClose={onClose}
     >
-      <View accessible>
-        <AppText variant="caption" color="textSecondary">
-          {formatPriceUnit(pair)}
-        </AppText>
-        <AppText variant="headline">{formatPoolPrice(pool)}</AppText>
-      </View>
-      <PriceChart pool={pool} poolId={pool.id} updatedAt={pool.updatedAt} />
-      <ListCard>
-        <ListRow title="TVL" value={formatUsdCompact(pool.tvlUsd)} />
-        <ListRow
-          title="24h volume"
-          value={formatUsdCompact(pool.volume24hUsd)}
-        />
-        <ListRow title="24h fees" value={formatUsdCompact(pool.fees24hUsd)} />
-        <ListRow title="Fee APR" value={formatPercent(pool.feeApr)} />
-      </ListCard>
+      <TokenWarning pool={pool} />
+      <PoolPrice pool={pool} />
+      <PoolFigureTiles pool={pool} />
       <PoolPositions poolId={pool.id} onPress={openPosition} />
       <ListCard>
         <AddressRow title={pair.base.symbol} address={pair.base.address} />

@@ -20,6 +20,10 @@ import { useAccount } from '../../store/useAccount';
 const QUERY_KEY_PREFIX = ['pools', 'firstPage'];
 const STALE_TIME_MS = MINUTE_MS;
 
+export function getFirstPoolPageKey(filter: PoolFilter) {
+  return [...QUERY_KEY_PREFIX, filter];
+}
+
 /** Applies filter to the pools that other filters have loaded. */
 function findCachedPools(queryClient: QueryClient, filter: PoolFilter) {
   const cachedPools = queryClient
@@ -44,7 +48,7 @@ export function useFirstPoolPage(filter: PoolFilter) {
   );
 
   return useQuery({
-    queryKey: [...QUERY_KEY_PREFIX, filter],
+    queryKey: getFirstPoolPageKey(filter),
     queryFn: async () => fetchPoolPage(await getSession(), filter),
     placeholderData,
     subscribed: isFocused,
