@@ -2,12 +2,18 @@ import type { Address, Folder, User } from '@rangebell/core';
 import { getDevicesCollection } from '../../../backend/src/db/devices';
 import { getFolderItemRef } from '../../../backend/src/db/folderItems';
 import { getFoldersCollection } from '../../../backend/src/db/folders';
+import type { WatchEntry } from '../../../backend/src/db/networkWatch';
 import { getUserRef } from '../../../backend/src/db/users';
 import { getWalletRef, type WalletKey } from '../../../backend/src/db/wallets';
+import { updateNetworkWatch } from '../../../backend/src/db/watchRecords';
 import {
   startCheckPass,
   startWatchPass,
 } from '../../../backend/src/services/checks/startPass';
+import {
+  runWalletTransaction,
+  saveRecord,
+} from '../../../backend/src/services/sync/walletTransaction';
 import { trackWallet } from '../../../backend/src/services/wallets/trackWallet';
 import {
   buildFolder,
@@ -74,6 +80,17 @@ export async function addWallet(
   await writePendingWallet(context, key);
   await trackWallet(context, key);
   await context.taskQueue.drain();
+}
+
+/** Makes a wallet look large on Base without the cost of its position documents. */
+export async function replaceEntries(
+  context: PipelineContext,
+  key: WalletKey,
+  entries: WatchEntry[],
+): Promise<void> {
+  await runWalletTransaction(context, key, locked =>
+    saveRecord(locked, updateNetworkWatch(locked.record, 'base', { entries })),
+  );
 }
 
 export async function createFolder(

@@ -1,14 +1,16 @@
 import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
+import type { CallInvocationTransformer, Interceptor } from '@grpc/grpc-js';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
+import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 import type { BackendContext } from '../../../backend/src/context';
 import { NOW } from '../../fixtures';
+import { createIndexCheck } from '../../rules/createIndexCheck';
 import { FakePoolReader } from '../pools/FakePoolReader';
 import { FixedTickReader } from './FixedTickReader';
 import { InProcessTaskQueue } from './InProcessTaskQueue';
-import { attachOperationMeter, type OperationMeter } from './operationMeter';
+import { createOperationMeter, type OperationMeter } from './operationMeter';
 import { RecordingPushSender } from './RecordingPushSender';
 
 export interface TestContext extends BackendContext {
@@ -19,6 +21,8 @@ export interface TestContext extends BackendContext {
   /** Starts at NOW and advances only when a test sets it. */
   clock: { now: number };
   meter: OperationMeter;
+  projectId: string;
+  /** Rejects if a query ran that production could not serve for lack of an index. */
   dispose: () => Promise<void>;
 }
 
@@ -26,16 +30,28 @@ export interface TestContext extends BackendContext {
 export type PipelineContext = Omit<TestContext, 'chainReader'> &
   Pick<BackendContext, 'chainReader'>;
 
-/** Connects to an empty project on the emulators. */
-export function createTestContext(): TestContext {
+function installInterceptors(db: Firestore, interceptors: Interceptor[]): void {
+  const addInterceptors: CallInvocationTransformer = call => ({
+    ...call,
+    callOptions: { ...call.callOptions, interceptors },
+  });
+  db.settings({ 'grpc.callInvocationTransformer': addInterceptors });
+}
+
+/** Connects to the emulators, by default to an empty project. */
+export function createTestContext(
+  projectId = `demo-${randomUUID().slice(0, 8)}`,
+): TestContext {
   assert(
     process.env.FIRESTORE_EMULATOR_HOST &&
       process.env.FIREBASE_AUTH_EMULATOR_HOST,
     'FIRESTORE_EMULATOR_HOST and FIREBASE_AUTH_EMULATOR_HOST must be set',
   );
-  const projectId = `demo-${randomUUID().slice(0, 8)}`;
   const app = initializeApp({ projectId }, projectId);
   const db = getFirestore(app);
+  const meter = createOperationMeter();
+  const indexCheck = createIndexCheck();
+  installInterceptors(db, [meter.interceptor, indexCheck.interceptor]);
   const clock = { now: NOW };
   const getNow = () => clock.now;
 
@@ -48,10 +64,12 @@ export function createTestContext(): TestContext {
     taskQueue: new InProcessTaskQueue(() => context),
     getNow,
     clock,
-    meter: attachOperationMeter(db),
+    meter,
+    projectId,
     async dispose() {
       await db.terminate();
       await deleteApp(app);
+      indexCheck.assertAllIndexed();
     },
   };
   return context;

@@ -1,8 +1,4 @@
-import {
-  InterceptingCall,
-  type CallInvocationTransformer,
-  type Interceptor,
-} from '@grpc/grpc-js';
+import { InterceptingCall, type Interceptor } from '@grpc/grpc-js';
 import type { Firestore } from 'firebase-admin/firestore';
 
 const INDEX_ENTRIES_PER_READ = 1000;
@@ -19,6 +15,7 @@ type FirestoreResponse = {
 export type OperationCounts = { readCount: number; writeCount: number };
 
 export type OperationMeter = {
+  interceptor: Interceptor;
   measure(action: () => Promise<unknown>): Promise<OperationCounts>;
 };
 
@@ -54,17 +51,11 @@ function createCountingInterceptor(totals: OperationCounts): Interceptor {
   };
 }
 
-/** Counts billable operations on the wire. Call it before the first use of db. */
-export function attachOperationMeter(db: Firestore): OperationMeter {
+/** Counts billable operations on the wire. */
+export function createOperationMeter(): OperationMeter {
   const totals: OperationCounts = { readCount: 0, writeCount: 0 };
-  const interceptors = [createCountingInterceptor(totals)];
-  const addInterceptors: CallInvocationTransformer = call => ({
-    ...call,
-    callOptions: { ...call.callOptions, interceptors },
-  });
-  db.settings({ 'grpc.callInvocationTransformer': addInterceptors });
-
   return {
+    interceptor: createCountingInterceptor(totals),
     async measure(action) {
       const before = { ...totals };
       await action();

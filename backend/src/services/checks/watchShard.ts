@@ -31,7 +31,7 @@ import {
 } from './watchedPools';
 
 const SYNC_OPTIONS: SyncOptions = {
-  readTimeoutMs: 20 * SECOND_MS,
+  readTimeoutMs: 30 * SECOND_MS,
   maxDurationMs: 50 * SECOND_MS,
   rewriteFigures: false,
 };

@@ -22,8 +22,8 @@ import { deliverSessionAlerts, isLargeWallet, syncWallet } from './syncWallet';
 const MAX_CONCURRENT_WALLETS = 10;
 
 /** Their sum stays under the 70 s after which the client SDK gives up. */
-const READ_TIMEOUT_MS = 20 * SECOND_MS;
-const MAX_DURATION_MS = 40 * SECOND_MS;
+const READ_TIMEOUT_MS = 30 * SECOND_MS;
+const MAX_DURATION_MS = 30 * SECOND_MS;
 
 /** Past this many active positions, statuses are still refreshed each time but figures are not. */
 const MAX_UNLIMITED_REWRITE_COUNT = 2000;

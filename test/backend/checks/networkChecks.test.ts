@@ -1,0 +1,60 @@
+import { HOUR_MS, MINUTE_MS, NETWORK_IDS } from '@rangebell/core';
+import {
+  getNetworkCheckRef,
+  listNetworkChecks,
+} from '../../../backend/src/db/networkChecks';
+import { recordNetworkCheck } from '../../../backend/src/services/checks/recordNetworkCheck';
+import { NOW } from '../../fixtures';
+import { runCheckPositions, type TestContext } from '../support';
+import { setUpAccount } from '../support/jestSupport';
+
+let context: TestContext;
+setUpAccount(created => (context = created));
+
+async function findBaseCheck() {
+  return (await getNetworkCheckRef(context.db, 'base').get()).data();
+}
+
+beforeEach(async () => {
+  await runCheckPositions(context);
+  context.clock.now += 5 * MINUTE_MS;
+});
+
+test('every network is checked even while nobody has a wallet', async () => {
+  expect(await listNetworkChecks(context.db)).toHaveLength(NETWORK_IDS.length);
+});
+
+test('a check of a new block is recorded with its block time', async () => {
+  context.chainReader.mineBlock();
+
+  await runCheckPositions(context);
+
+  expect(await findBaseCheck()).toMatchObject({
+    checkedAt: context.clock.now,
+    blockNumber: 101,
+    blockTime: context.clock.now,
+  });
+});
+
+test('a frozen node is not a successful check', async () => {
+  await runCheckPositions(context);
+
+  expect(await findBaseCheck()).toMatchObject({ checkedAt: NOW });
+});
+
+test('an unreachable network is not a successful check', async () => {
+  context.chainReader.mineBlock();
+  context.chainReader.unreachableNetworks.add('base');
+
+  await runCheckPositions(context);
+
+  expect(await findBaseCheck()).toMatchObject({ checkedAt: NOW });
+});
+
+test('a node that advances but lags by an hour is not a successful check', async () => {
+  const block = { number: 200, time: context.clock.now - HOUR_MS };
+
+  await expect(
+    recordNetworkCheck(context, 'base', block),
+  ).rejects.toMatchObject({ name: 'StaleNodeError' });
+});
