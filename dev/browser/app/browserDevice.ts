@@ -11,14 +11,14 @@ import BrowserTimePicker from './BrowserTimePicker';
 import { confirmAction } from './confirmAction';
 import { subscribeToWindowEvent } from './windowEvents';
 
+/** navigator.onLine is false on a machine with only loopback, where the dev stack still works. */
 const connectivity: Connectivity = {
   subscribe(listener) {
-    const reportState = () => listener(navigator.onLine);
     const subscriptions = [
-      subscribeToWindowEvent('online', reportState),
-      subscribeToWindowEvent('offline', reportState),
+      subscribeToWindowEvent('online', () => listener(true)),
+      subscribeToWindowEvent('offline', () => listener(false)),
     ];
-    reportState();
+    listener(localStorage.getItem('dev.airplaneMode') !== 'true');
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
   },
 };

@@ -16,7 +16,7 @@ import FoldersScreen from '../screens/folders/FoldersScreen';
 import PositionsScreen from '../screens/positions/PositionsScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import WalletsScreen from '../screens/wallets/WalletsScreen';
-import { colors, fontWeights, sizes, typography } from '../theme';
+import { colors, fontFamilies, fontWeights, sizes, typography } from '../theme';
 import type { TabParamList } from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -75,5 +75,9 @@ export default function BottomTabs() {
 }
 
 const styles = StyleSheet.create({
-  label: { ...typography.micro, fontWeight: fontWeights.medium },
+  label: {
+    ...typography.micro,
+    fontFamily: fontFamilies.system,
+    fontWeight: fontWeights.medium,
+  },
 });

@@ -6,7 +6,10 @@ export const fontWeights = {
   semibold: '600',
 } as const;
 
-export const fontFamilies = { monospace: 'ui-monospace' } as const;
+export const fontFamilies = {
+  system: 'System',
+  monospace: 'ui-monospace',
+} as const;
 
 /** Covers every standard Dynamic Type size and the first accessibility size. */
 export const MAX_FONT_SCALE = 1.8;

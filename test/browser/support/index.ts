@@ -6,3 +6,6 @@ export * from './app';
 export * from './firestore';
 export * from './test';
 export * from './wallets';
+export * from './connectivity';
+export * from './folders';
+export * from './gestures';
