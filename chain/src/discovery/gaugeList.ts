@@ -5,7 +5,15 @@ import {
   type AerodromeDeployment,
   type NetworkId,
 } from '@rangebell/core';
-import { compact, isEqual, partition, range, union } from 'es-toolkit';
+import {
+  compact,
+  isEqual,
+  isNotNil,
+  partition,
+  range,
+  takeWhile,
+  union,
+} from 'es-toolkit';
 import { zeroAddress } from 'viem';
 import { z } from 'zod';
 import type { Snapshot } from '../batch/Snapshot';
@@ -71,7 +79,8 @@ async function readNewPools(
       snapshot.read(AERODROME_FACTORY.allPools, factory, index),
     ),
   );
-  return compact(results).map(({ pool }) => pool);
+  // Stops at a failed read, so that the next update resumes there.
+  return compact(takeWhile(results, isNotNil)).map(({ pool }) => pool);
 }
 
 function readPoolGauges(snapshot: Snapshot, pools: Address[]) {

@@ -23,18 +23,6 @@ const FIRST_BACKOFF_MS = 100;
 /** An older head block means that the node is lagging or frozen. */
 const MAX_HEAD_AGE_MS = MINUTE_MS;
 
-function createBlockRequest(
-  blockTag: string,
-  signal?: AbortSignal,
-): RpcRequest<Block> {
-  return {
-    method: 'eth_getBlockByNumber',
-    params: [blockTag, false],
-    resultSchema: blockSchema,
-    signal,
-  };
-}
-
 /** One network's endpoints, with failover and exponential backoff. */
 export class RpcClient {
   readonly network: NetworkId;
@@ -80,8 +68,14 @@ export class RpcClient {
     throw this.selectError(finalErrors);
   }
 
-  readBlock(blockNumber: number, signal?: AbortSignal): Promise<Block> {
-    return this.request(createBlockRequest(numberToHex(blockNumber), signal));
+  /** Returns null when the node does not have the block. */
+  readBlock(blockNumber: number, signal?: AbortSignal): Promise<Block | null> {
+    return this.request({
+      method: 'eth_getBlockByNumber',
+      params: [numberToHex(blockNumber), false],
+      resultSchema: blockSchema.nullable(),
+      signal,
+    });
   }
 
   /**
@@ -89,7 +83,12 @@ export class RpcClient {
    * returns the newest one, and its time tells the caller how old the data is.
    */
   async readHeadBlock(signal?: AbortSignal): Promise<Block> {
-    const request = createBlockRequest('latest', signal);
+    const request = {
+      method: 'eth_getBlockByNumber',
+      params: ['latest', false],
+      resultSchema: blockSchema,
+      signal,
+    };
     let head = await this.request(request);
     for (const endpoint of this.endpoints.slice(1)) {
       if (!this.isStale(head)) {
