@@ -9,3 +9,4 @@ export * from './wallets';
 export * from './connectivity';
 export * from './folders';
 export * from './gestures';
+export * from './positions';

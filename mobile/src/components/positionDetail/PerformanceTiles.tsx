@@ -27,23 +27,35 @@ export default function PerformanceTiles({ position }: Props) {
     position.performance;
   const isCollectingHistory =
     timeInRangeRatio === null && position.status !== 'closed';
+  const hasRewards = position.staked || rewardApr !== null;
+  const columnCount = hasRewards ? 2 : 3;
 
   return (
     <View style={styles.section}>
       <View style={styles.tiles}>
-        <FigureTile label="Fee APR" value={formatPercent(feeApr)} />
         <FigureTile
+          columnCount={columnCount}
+          label="Fee APR"
+          value={formatPercent(feeApr)}
+        />
+        {hasRewards && (
+          <FigureTile
+            columnCount={columnCount}
+            label="Reward APR"
+            value={formatPercent(rewardApr)}
+          />
+        )}
+        <FigureTile
+          columnCount={columnCount}
           label="Time in range"
           value={formatPercent(timeInRangeRatio)}
         />
         <FigureTile
+          columnCount={columnCount}
           label="Against holding"
           value={maskAmount(formatUsdChange(versusHoldingUsd))}
           color={getChangeColor(versusHoldingUsd)}
         />
-        {(position.staked || rewardApr !== null) && (
-          <FigureTile label="Reward APR" value={formatPercent(rewardApr)} />
-        )}
       </View>
       <AppText variant="micro" color="textSecondary">
         Since tracking began on {formatDate(position.firstSeenAt, now)}

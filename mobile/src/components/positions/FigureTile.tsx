@@ -2,11 +2,27 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing, type ColorName } from '../../theme';
 import AppText from '../common/AppText';
 
-type Props = { label: string; value: string; color?: ColorName };
+type Props = {
+  label: string;
+  value: string;
+  color?: ColorName;
+  columnCount?: 2 | 3;
+};
 
-export default function FigureTile({ label, value, color }: Props) {
+/** A tile that needs more than its share of a wrapping row, as with large text, starts a new one. */
+const MIN_WIDTHS = { 2: '45%', 3: '30%' } as const;
+
+export default function FigureTile({
+  label,
+  value,
+  color,
+  columnCount = 3,
+}: Props) {
   return (
-    <View accessible style={styles.tile}>
+    <View
+      accessible
+      style={[styles.tile, { minWidth: MIN_WIDTHS[columnCount] }]}
+    >
       <AppText variant="micro" color="textSecondary">
         {label}
       </AppText>
@@ -18,10 +34,8 @@ export default function FigureTile({ label, value, color }: Props) {
 }
 
 const styles = StyleSheet.create({
-  // Three tiles share a row. One that needs more room, as with large text, wraps.
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
     gap: spacing.xxs,
     padding: spacing.sm,
     borderRadius: radius.md,

@@ -7,6 +7,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
+import { useActivePositions } from '../../hooks/positions/useActivePositions';
 import { useNetworkChecks } from '../../hooks/positions/useNetworkChecks';
 import { useWallets } from '../../hooks/wallets/useWallets';
 import Banner from '../common/Banner';
@@ -19,14 +20,24 @@ function describeOutage(networks: NetworkId[]): string {
   return `Can't reach ${names}. Statuses there may be old and alerts late.`;
 }
 
-/** Warns when the server cannot check a network or list all of a wallet's positions. */
+/** Warns when statuses may be old or positions missing although the phone is online. */
 export default function NetworkBanner() {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const positionsQuery = useActivePositions();
   const { data: wallets = [] } = useWallets();
   const { data: checks = [], dataUpdatedAt: checksReadAt } = useNetworkChecks();
   if (!isOnline || wallets.length === 0) {
     return null;
+  }
+  if (positionsQuery.isError) {
+    return (
+      <Banner
+        icon={TriangleAlert}
+        message="Live updates stopped. Statuses may be old."
+        action={{ title: 'Retry', onPress: positionsQuery.refetch }}
+      />
+    );
   }
 
   // Judged at checksReadAt, so that an old cache does not look like an outage.

@@ -75,6 +75,11 @@ function PositionList({ folder, searchQuery, isSearching }: Props) {
     closedHeader: (
       <GroupHeader
         title="Closed"
+        note={
+          searchQuery
+            ? `Matches among those loaded: ${closed.positions.length}`
+            : undefined
+        }
         count={closed.archive.count}
         isExpanded={closed.isExpanded}
         onToggle={closed.onToggle}

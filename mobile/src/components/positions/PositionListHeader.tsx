@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import FolderPen from 'lucide-react-native/icons/folder-pen';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFolders } from '../../hooks/folders/useFolders';
 import { useActivePositions } from '../../hooks/positions/useActivePositions';
 import type { TabScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
@@ -23,6 +24,7 @@ type Props = {
 function PositionListHeader({ folder, positions, isSearching }: Props) {
   const navigation = useNavigation<TabScreenProps<'Positions'>['navigation']>();
   const { data: activePositions = [], dataUpdatedAt } = useActivePositions();
+  const { data: folders = [] } = useFolders();
   const hasPositions = activePositions.length > 0;
 
   return (
@@ -32,30 +34,32 @@ function PositionListHeader({ folder, positions, isSearching }: Props) {
         <NetworkBanner />
         {hasPositions && !isSearching && (
           <SummaryCard
-            title={folder ? `Value of ${folder.name}` : 'Total value'}
+            title={folder ? 'Folder value' : 'Total value'}
             positions={positions}
           />
         )}
       </View>
-      <View style={styles.toolbar}>
-        <FolderTabs
-          folderId={folder?.id ?? ALL_FOLDER_ID}
-          onChange={folderId => navigation.setParams({ folderId })}
-        />
-        {folder ? (
-          <IconButton
-            icon={FolderPen}
-            label="Edit folder"
-            variant="plain"
-            color="textSecondary"
-            onPress={() =>
-              navigation.navigate('Folder', { folderId: folder.id })
-            }
+      {(hasPositions || folders.length > 0) && (
+        <View style={styles.toolbar}>
+          <FolderTabs
+            folderId={folder?.id ?? ALL_FOLDER_ID}
+            onChange={folderId => navigation.setParams({ folderId })}
           />
-        ) : (
-          hasPositions && <SortButton />
-        )}
-      </View>
+          {folder ? (
+            <IconButton
+              icon={FolderPen}
+              label="Edit folder"
+              variant="plain"
+              color="textSecondary"
+              onPress={() =>
+                navigation.navigate('Folder', { folderId: folder.id })
+              }
+            />
+          ) : (
+            hasPositions && <SortButton />
+          )}
+        </View>
+      )}
     </View>
   );
 }

@@ -1,16 +1,11 @@
 import {
-  DEX_NAMES,
-  formatDuration,
   formatFeeTier,
-  formatTime,
   formatUsdRounded,
   getPairName,
   hasStaleFigures,
   hasUnverifiedToken,
-  NETWORKS,
   type Position,
 } from '@rangebell/core';
-import { compact } from 'es-toolkit';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAmountMask } from '../../hooks/positions/useAmountMask';
@@ -20,6 +15,7 @@ import AppText from '../common/AppText';
 import Badge from '../common/Badge';
 import Touchable from '../common/Touchable';
 import PositionRowClosedNote from './PositionRowClosedNote';
+import PositionRowDetails from './PositionRowDetails';
 import PositionRowRange from './PositionRowRange';
 import StatusBadge from './StatusBadge';
 import TokenPairAvatar from './TokenPairAvatar';
@@ -45,14 +41,6 @@ function PositionRow({
   const isStale = hasStaleFigures(position, now);
   const amountUsd =
     showsFees || isClosed ? position.feesUsd : position.valueUsd;
-  const details = compact([
-    DEX_NAMES[position.dex],
-    NETWORKS[position.network].name,
-    position.staked && 'Staked',
-    !position.alertEnabled && !isClosed && 'Muted',
-    walletName,
-    !isStale && formatTime(position.updatedAt, now),
-  ]);
 
   return (
     <Touchable
@@ -76,14 +64,11 @@ function PositionRow({
               <Badge label="Unverified" tone="caution" />
             )}
           </View>
-          <AppText variant="micro" color="textSecondary">
-            {details.join(' · ')}
-          </AppText>
-          {isStale && (
-            <AppText variant="micro" color="caution">
-              Updated {formatDuration(now - position.updatedAt)} ago
-            </AppText>
-          )}
+          <PositionRowDetails
+            position={position}
+            walletName={walletName}
+            now={now}
+          />
         </View>
         <View style={styles.figures}>
           {!position.archived && (

@@ -1,5 +1,4 @@
 import type { RangeView } from '@rangebell/core';
-import { clamp } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import { colors, opacities, radius, sizes, spacing } from '../../theme';
 
@@ -11,18 +10,18 @@ const MARGIN_PERCENT = 16;
 /** Keeps the marker of a price that only just left visibly outside the range. */
 const MIN_GAP_PERCENT = 1.5;
 
-const MARKER_LIMITS_PERCENT: Record<RangeView['side'], [number, number]> = {
-  below: [MIN_GAP_PERCENT, MARGIN_PERCENT - MIN_GAP_PERCENT],
-  inside: [MARGIN_PERCENT, 100 - MARGIN_PERCENT],
-  above: [100 - MARGIN_PERCENT + MIN_GAP_PERCENT, 100 - MIN_GAP_PERCENT],
-};
+function getMarkerPercent({ side, rangeFraction }: RangeView): number {
+  if (side === 'inside') {
+    return MARGIN_PERCENT + rangeFraction * (100 - 2 * MARGIN_PERCENT);
+  }
+  const overshoot = side === 'below' ? -rangeFraction : rangeFraction - 1;
+  // Approaches the end of the track as the price moves away, and never passes it.
+  const insetPercent = (MARGIN_PERCENT - MIN_GAP_PERCENT) / (1 + 2 * overshoot);
+  return side === 'below' ? insetPercent : 100 - insetPercent;
+}
 
 export default function RangeBar({ view, isDimmed }: Props) {
   const isInside = view.side === 'inside';
-  const markerPercent = clamp(
-    MARGIN_PERCENT + view.rangeFraction * (100 - 2 * MARGIN_PERCENT),
-    ...MARKER_LIMITS_PERCENT[view.side],
-  );
   return (
     <View style={[styles.track, isDimmed && styles.dimmed]}>
       <View
@@ -37,7 +36,7 @@ export default function RangeBar({ view, isDimmed }: Props) {
         style={[
           styles.marker,
           !isInside && styles.outsideMarker,
-          { left: `${markerPercent}%` },
+          { left: `${getMarkerPercent(view)}%` },
         ]}
       />
     </View>

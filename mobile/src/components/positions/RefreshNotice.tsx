@@ -5,7 +5,7 @@ import AppText from '../common/AppText';
 
 type Props = { message: string };
 
-/** Floats over the top of the list, where the refresh spinner was. */
+/** A toast above the tab bar. */
 export default function RefreshNotice({ message }: Props) {
   useAnnouncement(message);
   return (
@@ -20,7 +20,7 @@ export default function RefreshNotice({ message }: Props) {
 const styles = StyleSheet.create({
   notice: {
     position: 'absolute',
-    top: -spacing.sm,
+    bottom: spacing.lg,
     alignSelf: 'center',
     maxWidth: '90%',
     paddingHorizontal: spacing.lg,

@@ -9,6 +9,7 @@ import {
   buildWallet,
   NOW,
 } from '../../../../test/fixtures';
+import { pressButton } from '../../../../test/mobile/interactions';
 import { renderWithApp } from '../../../../test/mobile/renderWithApp';
 import { fetchPriceHistory } from '../../api/priceHistories';
 import PositionDetailScreen from './PositionDetailScreen';
@@ -27,10 +28,6 @@ function renderScreen(
     wallets: [buildWallet()],
     ...options,
   });
-}
-
-function pressButton(name: string | RegExp) {
-  return fireEventAsync.press(screen.getByRole('button', { name }));
 }
 
 beforeEach(() => {

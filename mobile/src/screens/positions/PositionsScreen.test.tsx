@@ -10,6 +10,7 @@ import {
   buildPosition,
   buildWallet,
 } from '../../../../test/fixtures';
+import { pressButton } from '../../../../test/mobile/interactions';
 import { renderWithApp } from '../../../../test/mobile/renderWithApp';
 import * as TokenPairAvatarModule from '../../components/positions/TokenPairAvatar';
 import { ACTIVE_POSITIONS_QUERY_KEY } from '../../hooks/positions/useActivePositions';
@@ -56,9 +57,8 @@ function getRowSymbols(): string[] {
     .map(text => text.props.children.split('/')[0]);
 }
 
-async function pressControl(role: string, name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
-}
+// FlashList schedules state updates that would otherwise run outside act().
+jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
 
 test('the summary totals the priced positions and counts the unpriced', async () => {
   await renderScreen();
@@ -69,7 +69,9 @@ test('the summary totals the priced positions and counts the unpriced', async ()
 
 test('hiding amounts leaves no dollar figure on screen', async () => {
   await renderScreen();
-  await pressControl('switch', /hide amounts/);
+  await fireEventAsync.press(
+    screen.getByRole('switch', { name: /hide amounts/ }),
+  );
   expect(screen.queryAllByText(/\$/)).toEqual([]);
 });
 
@@ -89,7 +91,7 @@ test('tabs list pinned folders, then the others, then All', async () => {
 
 test('a folder tab shows only its positions', async () => {
   await renderScreen();
-  await pressControl('tab', 'Aero 1');
+  await fireEventAsync.press(screen.getByRole('tab', { name: 'Aero 1' }));
   expect(getRowSymbols()).toEqual(['LARGE']);
 });
 
@@ -105,7 +107,7 @@ test('All follows the saved sort', async () => {
 
 test('a search narrows the rows', async () => {
   await renderScreen();
-  await pressControl('button', 'Search positions');
+  await pressButton('Search positions');
   await fireEventAsync.changeText(screen.getByRole('searchbox'), 'aero');
   expect(getRowSymbols()).toEqual(['LARGE']);
 });
@@ -118,7 +120,7 @@ test.each([
   async (walletCount, expectedCount) => {
     const wallets = [buildWallet(), buildWallet({ address: OTHER_ADDRESS })];
     await renderScreen({ wallets: wallets.slice(0, walletCount) });
-    expect(screen.queryAllByText(/· Main/)).toHaveLength(expectedCount);
+    expect(screen.queryAllByText(/^Main/)).toHaveLength(expectedCount);
   },
 );
 
@@ -156,7 +158,7 @@ describe('a spam position', () => {
 
   test('appears when the Hidden group is expanded', async () => {
     await renderScreen({ positions: [spam, large] });
-    await pressControl('button', /Hidden/);
+    await pressButton(/Hidden/);
     expect(getRowSymbols()).toEqual(['LARGE', 'claim.example']);
   });
 });
@@ -186,7 +188,7 @@ describe('with no positions', () => {
       positions: [],
       wallets: [],
     });
-    await pressControl('button', 'Add a wallet');
+    await pressButton('Add a wallet');
     expect(navigationRef.getCurrentRoute()?.params).toEqual({
       screen: 'Wallets',
     });
