@@ -11,6 +11,7 @@ export function setUpAccount(setContext: (context: TestContext) => void): void {
   beforeEach(async () => {
     jest.spyOn(logger, 'write').mockImplementation();
     jest.spyOn(logger, 'warn').mockImplementation();
+    jest.spyOn(logger, 'error').mockImplementation();
     context = createTestContext();
     setContext(context);
     await createAccount(context);
