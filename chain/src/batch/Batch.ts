@@ -1,5 +1,6 @@
 // The wire format is described in contracts/BatchReader.sol.
 import type { Address, Hex } from '@rangebell/core';
+import { invariant } from 'es-toolkit';
 import { encodeAbiParameters } from 'viem';
 import batchReader from '../../contracts/BatchReader.json';
 import type { View } from './defineView';
@@ -127,10 +128,11 @@ export class Batch {
 
     const results: CallResult<unknown>[] = [];
     for (const { view } of this.calls) {
-      const status = cursor < response.length && STATUSES[Number(readBytes(1))];
-      if (!status) {
+      if (cursor >= response.length) {
         break;
       }
+      const status = STATUSES[Number(readBytes(1))];
+      invariant(status, 'response has an unknown status');
       if (status === 'success') {
         const value: Record<string, unknown> = {};
         for (const [name, { size, decode }] of view.fields) {
