@@ -22,6 +22,9 @@ export const GAUGE = {
   stakedContains: defineView('stakedContains(address,uint256)', {
     isStaked: field.bool(0),
   }),
+  rewardGrowthInside: defineView('rewardGrowthInside(uint256)', {
+    growthLastX128: field.uint256(0),
+  }),
 };
 
 export const SLIPSTREAM_GAUGE = {

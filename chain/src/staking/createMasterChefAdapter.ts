@@ -9,6 +9,15 @@ const MASTER_CHEF = {
     { staker: field.address(6) },
     { typicalGas: 18_000 },
   ),
+  rewardState: defineView(
+    'userPositionInfos(uint256)',
+    {
+      boostedLiquidity: field.uint128(1),
+      growthLastX128: field.uint256(4),
+      creditedAmount: field.uint256(5),
+    },
+    { typicalGas: 18_000 },
+  ),
   pendingCake: defineView(
     'pendingCake(uint256)',
     { amount: field.uint256(0) },
@@ -38,11 +47,16 @@ export function createMasterChefAdapter(
     },
 
     async readReward({ tokenId }) {
-      const [token, pending] = await Promise.all([
+      const [token, pending, state] = await Promise.all([
         snapshot.read(MASTER_CHEF.cake, masterChef),
         snapshot.read(MASTER_CHEF.pendingCake, masterChef, tokenId),
+        snapshot.read(MASTER_CHEF.rewardState, masterChef, tokenId),
       ]);
-      return token && pending && { ...token, ...pending };
+      if (!token || !pending || !state) {
+        return null;
+      }
+      const accruedAmount = pending.amount - state.creditedAmount;
+      return { ...token, ...state, accruedAmount };
     },
   };
 }

@@ -5,6 +5,8 @@ import {
   type Address,
   type KnownPosition,
   type PositionReading,
+  type RewardReading,
+  type Token,
 } from '@rangebell/core';
 import { mapValues } from 'es-toolkit';
 import type {
@@ -13,6 +15,9 @@ import type {
   ProtocolAdapter,
 } from '../protocols/ProtocolAdapter';
 import type { ReadContext } from '../ReadContext';
+import type { Reward } from '../staking/StakingAdapter';
+
+type TokenReward = Reward & { token: Token };
 
 async function readFeeGrowthInside(
   protocol: ProtocolAdapter,
@@ -61,7 +66,7 @@ async function readReward(
   { snapshot, getAdapters, readToken }: ReadContext,
   owner: Address,
   { managerAddress, positionKey, stakingAddress }: KnownPosition,
-): Promise<PositionReading['reward']> {
+): Promise<TokenReward | null> {
   const { staking } = getAdapters(managerAddress);
   if (!staking || !stakingAddress) {
     return null;
@@ -73,10 +78,26 @@ async function readReward(
   });
   return (
     reward && {
+      ...reward,
       token: await readToken(snapshot, reward.tokenAddress),
-      amount: reward.amount,
     }
   );
+}
+
+/** Staking contracts report no current growth, so it is derived from the accrued amount. */
+function toRewardReading(
+  reward: TokenReward,
+  positionLiquidity: bigint,
+): RewardReading {
+  const liquidity = reward.boostedLiquidity ?? positionLiquidity;
+  const accruedGrowthX128 =
+    liquidity > 0n ? (reward.accruedAmount << 128n) / liquidity : 0n;
+  return {
+    token: reward.token,
+    amount: reward.creditedAmount + reward.accruedAmount,
+    liquidity,
+    growthX128: BigInt.asUintN(256, reward.growthLastX128 + accruedGrowthX128),
+  };
 }
 
 /** Reads amounts, fees and rewards, taking position.stakingAddress as given. Returns null when a contract does not answer. */
@@ -117,7 +138,7 @@ export async function readPosition(
     feeGrowthInside1X128: inside.growth1X128,
     feeGrowthInside0LastX128: state.growth0X128,
     feeGrowthInside1LastX128: state.growth1X128,
-    reward,
+    reward: reward && toRewardReading(reward, liquidity),
     ...getAmountsForLiquidity(
       { tickLower, tickUpper, liquidity },
       pool.sqrtPriceX96,

@@ -6,7 +6,7 @@ import type {
   PerformanceObservation,
   PerformanceTotals,
 } from './checkpoint';
-import { getEarnedFees, isEarningFees } from './earnedFees';
+import { getEarnedFees, getEarnedRewards, isEarningFees } from './earnings';
 
 type ReadingTime = {
   time: number;
@@ -42,7 +42,10 @@ function toObservation(
     feeGrowthInside1X128: reading.feeGrowthInside1X128.toString(),
     amount0: Number(reading.amount0),
     amount1: Number(reading.amount1),
-    rewardAmount: reading.reward && Number(reading.reward.amount),
+    reward: reading.reward && {
+      liquidity: reading.reward.liquidity.toString(),
+      growthX128: reading.reward.growthX128.toString(),
+    },
   };
 }
 
@@ -75,21 +78,18 @@ function addWatchedTime(
   };
 }
 
-/** A claim erases the amount earned, so an interval with one is left out of both the rewards and their exposure. */
+/** Unstaking erases the reward growth, so its interval is left out of both the rewards and their exposure. */
 function addRewards(
   { totals, observation: previous }: PerformanceCheckpoint,
   current: PerformanceObservation,
 ): Pick<PerformanceTotals, 'rewards' | 'rewardExposure'> {
   const { rewards, rewardExposure } = totals;
-  if (
-    previous.rewardAmount === null ||
-    current.rewardAmount === null ||
-    current.rewardAmount < previous.rewardAmount
-  ) {
+  const earnedRewards = getEarnedRewards(previous, current);
+  if (earnedRewards === null) {
     return { rewards, rewardExposure };
   }
   return {
-    rewards: rewards + (current.rewardAmount - previous.rewardAmount),
+    rewards: rewards + earnedRewards,
     rewardExposure: addExposure(rewardExposure, previous, current),
   };
 }

@@ -13,7 +13,9 @@ const observationSchema = z.object({
   amount0: z.number(),
   amount1: z.number(),
   /** Null when the position is not staked. */
-  rewardAmount: z.number().nullable(),
+  reward: z
+    .object({ liquidity: integerStringSchema, growthX128: integerStringSchema })
+    .nullable(),
 });
 export type PerformanceObservation = z.output<typeof observationSchema>;
 

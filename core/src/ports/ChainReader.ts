@@ -33,6 +33,16 @@ export type PoolReading = PoolRef & {
   activeLiquidity: bigint;
 };
 
+export type RewardReading = {
+  token: Token;
+  /** Unclaimed staking rewards. */
+  amount: bigint;
+  /** The liquidity that earns rewards, including any boost. */
+  liquidity: bigint;
+  /** Reward growth inside the range at this block. Claims do not change it. */
+  growthX128: bigint;
+};
+
 /** A position at one block. Amounts are in raw token units. */
 export type PositionReading = KnownPosition &
   PoolReading & {
@@ -47,8 +57,8 @@ export type PositionReading = KnownPosition &
     /** Fee growth inside the range when the position was last modified. */
     feeGrowthInside0LastX128: bigint;
     feeGrowthInside1LastX128: bigint;
-    /** Unclaimed staking rewards. Null when the position is not staked, or its staking contract does not report them. */
-    reward: { token: Token; amount: bigint } | null;
+    /** Null when the position is not staked, or its staking contract does not report them. */
+    reward: RewardReading | null;
   };
 
 export type WalletQuery = { owner: Address; knownPositions: KnownPosition[] };

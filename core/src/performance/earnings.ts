@@ -7,7 +7,7 @@ export function isEarningFees(reading: PositionReading): boolean {
   return reading.dex !== 'aerodrome' || reading.stakingAddress === null;
 }
 
-function getIntervalFees(
+function getIntervalEarnings(
   liquidity: bigint,
   startX128: bigint,
   endX128: bigint,
@@ -34,10 +34,27 @@ export function getEarnedFees(
   const newLiquidity = isEarningFees(reading) ? reading.liquidity : 0n;
 
   if (oldLiquidity === newLiquidity) {
-    return Number(getIntervalFees(newLiquidity, previousX128, currentX128));
+    return Number(getIntervalEarnings(newLiquidity, previousX128, currentX128));
   }
   return Number(
-    getIntervalFees(oldLiquidity, previousX128, modifiedX128) +
-      getIntervalFees(newLiquidity, modifiedX128, currentX128),
+    getIntervalEarnings(oldLiquidity, previousX128, modifiedX128) +
+      getIntervalEarnings(newLiquidity, modifiedX128, currentX128),
+  );
+}
+
+/** Returns the raw rewards earned between two readings, or null unless the position was staked at both. */
+export function getEarnedRewards(
+  previous: PerformanceObservation,
+  current: PerformanceObservation,
+): number | null {
+  if (!previous.reward || !current.reward) {
+    return null;
+  }
+  return Number(
+    getIntervalEarnings(
+      BigInt(previous.reward.liquidity),
+      BigInt(previous.reward.growthX128),
+      BigInt(current.reward.growthX128),
+    ),
   );
 }
