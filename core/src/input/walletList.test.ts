@@ -18,6 +18,12 @@ test.each([
   ]);
 });
 
+test('reads a label before the address', () => {
+  expect(parseWalletList(`Cold storage\t${ADDRESS}`)).toMatchObject([
+    { address: ADDRESS, label: 'Cold storage' },
+  ]);
+});
+
 test('skips empty rows and keeps the original line numbers', () => {
   const lines = parseWalletList(`\ufeff${ADDRESS}\r\n\r\n;;\r\nalice.eth\r\n`);
 

@@ -22,7 +22,8 @@ export type WalletLine = WalletEntry & { lineNumber: number; text: string };
 const LINE_BREAK_PATTERN = /\r\n|[\r\n\u2028\u2029]/;
 
 /** Spreadsheets may quote either cell, and add empty cells on both sides. */
-const LINE_PATTERN = /^"?([^\s,;"]+)"?(?:[\s,;]+(.*))?$/;
+const WALLET_FIRST_PATTERN = /^"?([^\s,;"]+)"?(?:[\s,;]+(.*))?$/;
+const LABEL_FIRST_PATTERN = /^(.*[^\s,;])[\s,;]+"?(0x[0-9a-f]{40})"?$/i;
 const EMPTY_CELLS_PATTERN = /^[\s,;]+|[\s,;]+$/g;
 const NEEDS_QUOTES_PATTERN = /^[,;"]|[,;]$/;
 
@@ -33,8 +34,19 @@ function parseLabel(cell: string): string | null {
   );
 }
 
+function splitCells(text: string) {
+  const [, walletCell = '', labelCell = ''] =
+    WALLET_FIRST_PATTERN.exec(text) ?? [];
+  if (parseAddressInput(walletCell).kind !== 'invalid') {
+    return { walletCell, labelCell };
+  }
+  const [, firstCell = '', lastCell = ''] =
+    LABEL_FIRST_PATTERN.exec(text) ?? [];
+  return { walletCell: lastCell, labelCell: firstCell };
+}
+
 function parseEntry(text: string): WalletEntry {
-  const [, walletCell = '', labelCell = ''] = LINE_PATTERN.exec(text) ?? [];
+  const { walletCell, labelCell } = splitCells(text);
   const input = parseAddressInput(walletCell);
   if (input.kind === 'invalid' || input.kind === 'possible_secret') {
     return { kind: 'rejected', error: input.kind };

@@ -33,7 +33,6 @@ export default function BrowserRefreshControl({
   function handlePointerMove(event: PointerEvent) {
     const distance = getPullDistance(event);
     if (event.buttons !== 0 && distance > DRAG_THRESHOLD_PX) {
-      // With the pointer captured, releasing it does not click the row underneath.
       event.currentTarget.setPointerCapture(event.pointerId);
       setPullDistance(distance);
     }

@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { createApp } from '../../../mobile/src/app/createApp';
 import { browserDevice } from './browserDevice';
+import { cancelClicksAfterDrag } from './cancelClicksAfterDrag';
 import { connectEmulators } from './connectEmulators';
 import './phone.css';
 
@@ -10,5 +11,6 @@ export function mountApp(rootElement: HTMLElement): void {
     device: browserDevice,
   });
   rootElement.classList.add('phone');
+  cancelClicksAfterDrag(rootElement);
   createRoot(rootElement).render(<App />);
 }

@@ -3,10 +3,13 @@
   height: 100vh;
   overflow: hidden;
   user-select: none;
+  /* Inter would draw the x of 0x as a multiplication sign. */
+  font-feature-settings: 'calt' 0;
 }
 
 .phone * {
   scrollbar-width: none;
+  font-feature-settings: inherit !important;
 }
 
 .phone :is(input, textarea) {
@@ -57,6 +60,28 @@ body > div[style*='safe-area-inset-top'] {
 .phone div[aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
+}
+
+/* Gives the Switch of react-native-web its iOS size and white thumb. */
+.phone div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > div:first-child {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  > div:nth-child(2) {
+    width: 27px !important;
+    height: 27px !important;
+    margin: 2px 0 0 2px !important;
+    background-color: #fff !important;
+  }
+
+  &:has(:checked) > div:nth-child(2) {
+    margin-left: -29px !important;
+  }
 }
 
 .refresh-control {
