@@ -84,6 +84,15 @@ body > div[style*='safe-area-inset-top'] {
   }
 }
 
+/* Focusing a field in a sheet that is still opening would scroll the sheet's container. */
+.phone [style*='overflow: hidden']:has([role='dialog']) {
+  overflow: clip !important;
+}
+
+.phone [aria-label^='Reorder'] {
+  touch-action: none;
+}
+
 .refresh-control {
   display: flex;
   flex: 1;

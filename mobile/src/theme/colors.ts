@@ -3,7 +3,7 @@ export const colors = {
   card: '#14161B',
   tile: '#191B22',
   border: '#2A2D33',
-  backdrop: '#000000',
+
   inactiveRange: '#5C656C',
   switchThumb: '#FFFFFF',
 

@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm + spacing.xxs,
     borderRadius: radius.md,
     borderWidth: sizes.border,
     borderColor: colors.border,

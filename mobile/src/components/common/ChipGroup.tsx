@@ -44,5 +44,5 @@ export default function ChipGroup<Value extends string | number | null>({
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  content: { gap: spacing.xs + spacing.xxs, paddingHorizontal: spacing.lg },
 });

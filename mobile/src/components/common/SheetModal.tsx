@@ -68,7 +68,10 @@ export default function SheetModal({ onClose, isFullHeight, children }: Props) {
 
 function Container({ children }: PropsWithChildren) {
   return (
-    <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
+    <View
+      accessibilityViewIsModal
+      style={[StyleSheet.absoluteFill, styles.container]}
+    >
       {children}
     </View>
   );
@@ -95,6 +98,7 @@ function Handle() {
 }
 
 const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -91,6 +91,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingVertical: spacing.md,
   },
-  identity: { flex: 1, gap: spacing.xxs, paddingLeft: spacing.sm },
+  identity: {
+    flex: 1,
+    gap: spacing.xxs,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.xs,
+  },
   figures: { alignItems: 'flex-end', gap: spacing.xxs },
 });

@@ -59,7 +59,7 @@ export default function WalletsScreen() {
             <EmptyState
               icon={WalletIcon}
               title="Add a wallet address to find positions."
-              message="Paste several at once, one on each line. Positions held by a vault or an automation contract are not found."
+              message="Paste several at once, one on each line. Positions held by a vault or automation contract are not found."
             />
           ) : (
             <QueryFallback query={walletsQuery} subject="wallets" />
