@@ -16,8 +16,8 @@ import { readAlertSubjects } from './readAlertSubjects';
 
 export const OUTBOX_LEASE_MS = 3 * MINUTE_MS;
 
-/** Keeps the packed states under Firestore's 1 MiB document limit. The oldest are dropped. */
-const MAX_ALERT_STATES = 50_000;
+/** A packed state takes at most 35 bytes and a document holds 1 MiB. Older states are dropped. */
+const MAX_ALERT_STATES = 25_000;
 
 export type OutboxClaim = {
   userId: string;
