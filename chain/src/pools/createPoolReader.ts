@@ -1,6 +1,4 @@
 import type { PoolReader } from '@rangebell/core';
-import { numberToHex } from 'viem';
-import { blockSchema } from '../rpc/schemas';
 import { withSnapshot } from '../batch/withSnapshot';
 import type { RpcClients } from '../rpc/RpcClient';
 import { createTokenReader } from '../tokens/createTokenReader';
@@ -19,19 +17,7 @@ export function createPoolReader({
   return {
     readHeadBlock: network => rpcClients[network].readHeadBlock(),
     findFirstBlockAt: (network, time, head) =>
-      findFirstBlockAt(
-        {
-          network,
-          readBlock: blockNumber =>
-            rpcClients[network].request({
-              method: 'eth_getBlockByNumber',
-              params: [numberToHex(blockNumber), false],
-              resultSchema: blockSchema.nullable(),
-            }),
-        },
-        time,
-        head,
-      ),
+      findFirstBlockAt(rpcClients[network], time, head),
     findListedPairPools: network =>
       withSnapshot(rpcClients[network], undefined, findListedPairPools),
     findTradedPools: (network, range, options) =>

@@ -1,9 +1,7 @@
 import { NETWORKS, SECOND_MS, type Block } from '@rangebell/core';
 import type { RpcClient } from '../rpc/RpcClient';
 
-type BlockSource = Pick<RpcClient, 'network'> & {
-  readBlock(blockNumber: number): Promise<Block | null>;
-};
+type BlockSource = Pick<RpcClient, 'network' | 'readBlock'>;
 
 /** Searches by timestamp, because block times change. The network's block time only sizes the first step. */
 export async function findFirstBlockAt(

@@ -1,4 +1,5 @@
 import {
+  isSingletonPoolId,
   NETWORKS,
   type BlockRange,
   type Hex,
@@ -7,7 +8,6 @@ import {
   type SwapTotals,
 } from '@rangebell/core';
 import { chunk, keyBy, partition } from 'es-toolkit';
-import { isAddress } from 'viem';
 import { readLogPages, type LogQuery } from '../rpc/readLogPages';
 import type { RpcClient } from '../rpc/RpcClient';
 import type { Log } from '../rpc/schemas';
@@ -32,9 +32,9 @@ function buildLogFilters(
   network: NetworkId,
   pools: PoolSnapshot[],
 ): LogFilter[] {
-  const [poolContracts, poolIds] = partition(
+  const [poolIds, poolContracts] = partition(
     pools.map(pool => pool.poolAddress),
-    (poolAddress): boolean => isAddress(poolAddress),
+    isSingletonPoolId,
   );
   const poolManagers = listSingletonDeployments(network).map(
     deployment => deployment.poolManager,

@@ -1,7 +1,7 @@
-import { addressSchema, type Pool } from '../documents';
+import { isSingletonPoolId, type Pool } from '../documents';
 import { DEX_BY_PROTOCOL, NETWORKS } from '../networks';
 
-/** A Uniswap v4 or Infinity pool has no contract of its own, so its link opens the pool manager. */
+/** Links to the pool's contract, or to the pool manager that holds it. */
 export function getPoolExplorerUrl(pool: Pool): string {
   const { explorerUrl, deployments } = NETWORKS[pool.network];
   const poolManager = deployments
@@ -9,7 +9,8 @@ export function getPoolExplorerUrl(pool: Pool): string {
     .find(
       ({ protocol }) => DEX_BY_PROTOCOL[protocol] === pool.dex,
     )?.poolManager;
-  const contractAddress =
-    addressSchema.safeParse(pool.address).data ?? poolManager;
+  const contractAddress = isSingletonPoolId(pool.address)
+    ? poolManager
+    : pool.address;
   return `${explorerUrl}/address/${contractAddress}`;
 }

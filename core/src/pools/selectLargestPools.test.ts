@@ -46,6 +46,14 @@ describe('selectLargestPools', () => {
     expect(isSelected(pool, fullExchange)).toBe(false);
   });
 
+  it('drops a pool of unlisted tokens that advertises a web address', () => {
+    const pool = buildPoolSnapshot({
+      token0: buildUnlistedToken(1, 'claim.example'),
+      token1: buildUnlistedToken(2),
+    });
+    expect(isSelected(pool, [])).toBe(false);
+  });
+
   it('drops a drained pool', () => {
     expect(isSelected(buildPoolSnapshot({ activeLiquidity: 0n }), [])).toBe(
       false,

@@ -1,5 +1,6 @@
 import { groupBy, orderBy } from 'es-toolkit';
-import { isPriceReliable } from '../range';
+import { isHiddenPosition } from '../positions';
+import { isPriceReliable, toPoolDescriptor } from '../range';
 import type { Pricing } from './derivePricing';
 import type { PoolSnapshot } from './PoolReader';
 import { getTvlUsd } from './poolValues';
@@ -8,13 +9,14 @@ export const MAX_POOLS_PER_EXCHANGE = 200;
 
 export type ValuedPool = PoolSnapshot & { tvlUsd: number | null };
 
-/** Keeps each exchange's largest pools, with unknown TVL last. Drained pools are dropped. */
+/** Keeps each exchange's largest pools, with unknown TVL last. Drained and spam pools are dropped. */
 export function selectLargestPools(
   pricing: Pricing,
   pools: PoolSnapshot[],
 ): ValuedPool[] {
   const valuedPools = pools
     .filter(isPriceReliable)
+    .filter(pool => !isHiddenPosition(toPoolDescriptor(pricing.network, pool)))
     .map(pool => ({ ...pool, tvlUsd: getTvlUsd(pricing, pool) }));
   const sortedPools = orderBy(
     valuedPools,

@@ -1,4 +1,5 @@
 import {
+  isSingletonPoolId,
   NATIVE_TOKEN_ADDRESS,
   shortenAddress,
   type Hex,
@@ -11,6 +12,12 @@ import Icon from '../common/Icon';
 import ListRow from '../common/ListRow';
 
 type Props = { title: string; address: Hex };
+
+/** A pool id has no checksum. */
+function formatAddress(address: Hex): string {
+  const text = shortenAddress(address);
+  return isSingletonPoolId(address) ? text.toLowerCase() : text;
+}
 
 /** Copies address when pressed. */
 export default function AddressRow({ title, address }: Props) {
@@ -25,7 +32,7 @@ export default function AddressRow({ title, address }: Props) {
       trailing={
         <>
           <AppText variant="tab" color="textSecondary" monospace>
-            {isCopied ? 'Copied' : shortenAddress(address)}
+            {isCopied ? 'Copied' : formatAddress(address)}
           </AppText>
           {isCopied ? (
             <Icon icon={Check} color="success" />

@@ -1,14 +1,16 @@
 import {
-  addressSchema,
   getPairName,
   getPoolExplorerUrl,
   getTokenPair,
+  isSingletonPoolId,
   type Pool,
 } from '@rangebell/core';
 import { useNavigation } from '@react-navigation/native';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { Linking } from 'react-native';
+import X from 'lucide-react-native/icons/x';
+import { Linking, StyleSheet, View } from 'react-native';
 import Button from '../common/Button';
+import IconButton from '../common/IconButton';
 import ListCard from '../common/ListCard';
 import Sheet from '../common/Sheet';
 import TokenWarning from '../positionDetail/TokenWarning';
@@ -23,7 +25,7 @@ type Props = { pool: Pool; onClose: () => void };
 export default function PoolDetailSheet({ pool, onClose }: Props) {
   const navigation = useNavigation();
   const pair = getTokenPair(pool);
-  const isContract = addressSchema.safeParse(pool.address).success;
+  const isContract = !isSingletonPoolId(pool.address);
 
   function openPosition(positionId: string) {
     onClose();
@@ -33,7 +35,20 @@ export default function PoolDetailSheet({ pool, onClose }: Props) {
   return (
     <Sheet
       title={`${getPairName(pool)} pool`}
-      header={<PoolIdentity pool={pool} titleVariant="section" />}
+      header={
+        <View style={styles.header}>
+          <View style={styles.identity}>
+            <PoolIdentity pool={pool} titleVariant="section" />
+          </View>
+          <IconButton
+            icon={X}
+            label="Close pool"
+            variant="plain"
+            color="textSecondary"
+            onPress={onClose}
+          />
+        </View>
+      }
       onClose={onClose}
     >
       <TokenWarning pool={pool} />
@@ -59,3 +74,8 @@ export default function PoolDetailSheet({ pool, onClose }: Props) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center' },
+  identity: { flex: 1 },
+});

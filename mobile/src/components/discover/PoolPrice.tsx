@@ -7,7 +7,6 @@ import {
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { StyleSheet, View } from 'react-native';
 import { usePriceFlip } from '../../hooks/positions/usePriceFlip';
-import { spacing } from '../../theme';
 import PriceChart from '../chart/PriceChart';
 import AppText from '../common/AppText';
 import IconButton from '../common/IconButton';
@@ -44,6 +43,6 @@ export default function PoolPrice({ pool }: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', marginTop: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center' },
   price: { flex: 1 },
 });

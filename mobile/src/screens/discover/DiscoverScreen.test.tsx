@@ -1,5 +1,6 @@
 import { DEFAULT_POOL_FILTER, filterPools, type Pool } from '@rangebell/core';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { Linking } from 'react-native';
 import {
   BASE_USDC,
@@ -9,6 +10,7 @@ import {
   WALLET_ADDRESS,
 } from '../../../../test/fixtures';
 import { buildAddress } from '../../../../test/fixtures/poolSnapshot';
+import { pressButton } from '../../../../test/mobile/interactions';
 import { renderWithApp } from '../../../../test/mobile/renderWithApp';
 import * as functionsApi from '../../api/callFunction';
 import * as poolsApi from '../../api/pools';
@@ -36,10 +38,6 @@ function renderDiscover(
     filterPools(pools, filter),
   );
   return renderWithApp(DiscoverScreen, options);
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 async function typeSearch(...texts: string[]) {
@@ -93,6 +91,22 @@ describe('the pool list', () => {
     );
 
     expect(await screen.findByText("Aerodrome isn't on Polygon")).toBeVisible();
+  });
+
+  it('requests the pools after the last row at the end of a full page', async () => {
+    const pools = range(poolsApi.POOL_PAGE_SIZE).map(index =>
+      buildPool({ address: buildAddress(index) }),
+    );
+    await renderDiscover(pools);
+    const [row] = await screen.findAllByTestId('pool-row');
+
+    await fireEventAsync(row, 'endReached');
+
+    expect(fetchPoolPage).toHaveBeenLastCalledWith(
+      expect.anything(),
+      DEFAULT_POOL_FILTER,
+      pools.at(-1),
+    );
   });
 
   it('recovers from an error through the retry card', async () => {
