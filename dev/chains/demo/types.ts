@@ -18,6 +18,7 @@ export type PoolSeed = Omit<PoolOptions, 'tokens'> & {
   pair: readonly [base: string | Token, quote: string | Token];
   /** The liquidity of providers other than the demo wallets. */
   tvlUsd: number;
+  /** Excludes the swaps that move the price along its path. */
   dailyVolumeUsd: number;
   positions?: PositionSeed[];
   /** The dev panel can move this pool's price across its first position's range. */

@@ -26,7 +26,7 @@ async function resolveBlockNumber(nodeUrl: string, block = 'latest') {
 async function answerLogQuery(
   nodeUrl: string,
   call: RpcCall,
-  { maxLogBlocks = Infinity, maxLogCount = Infinity }: RpcProxyOptions,
+  { maxLogBlocks = Infinity }: RpcProxyOptions,
 ): Promise<RpcAnswer> {
   if (maxLogBlocks === 0) {
     const message = 'the method eth_getLogs does not exist/is not available';
@@ -39,13 +39,7 @@ async function answerLogQuery(
     const message = `exceed maximum block range: ${maxLogBlocks}`;
     return { error: { code: -32602, message } };
   }
-  const answer = await forwardCall(nodeUrl, call);
-  const logs = 'result' in answer ? answer.result : null;
-  if (Array.isArray(logs) && logs.length > maxLogCount) {
-    const message = `query returned more than ${maxLogCount} results`;
-    return { error: { code: -32005, message } };
-  }
-  return answer;
+  return forwardCall(nodeUrl, call);
 }
 
 /** Like geth, lowers the gas of a call silently. */

@@ -15,7 +15,6 @@ export type RpcProxyOptions = {
   latencyMs?: number;
   /** The widest eth_getLogs range. 0 refuses every log query. */
   maxLogBlocks?: number;
-  maxLogCount?: number;
   /** The gas available to an eth_call. */
   gasCap?: number;
   maxBatchSize?: number;

@@ -31,14 +31,6 @@ abstract contract Gauge {
         return stakes[staker].values();
     }
 
-    function stakedLength(address staker) external view returns (uint256) {
-        return stakes[staker].length();
-    }
-
-    function stakedByIndex(address staker, uint256 index) external view returns (uint256) {
-        return stakes[staker].at(index);
-    }
-
     function stakedContains(address staker, uint256 tokenId) public view returns (bool) {
         return stakes[staker].contains(tokenId);
     }
