@@ -1,0 +1,100 @@
+import type { Page } from '@playwright/test';
+import type { Position } from '@rangebell/core';
+import { getPositionsCollection } from '../../backend/src/db/positions';
+import { STARTER_WALLET } from '../../dev/chains';
+import {
+  buildPositions,
+  db,
+  expect,
+  findSeriousViolations,
+  getPositionRow,
+  openTab,
+  saveFolder,
+  startWithPositions,
+  startWithWallet,
+  test,
+} from './support';
+
+/** React Native's font scale at the largest standard Dynamic Type size. */
+const LARGEST_STANDARD_FONT_SCALE = 1.353;
+
+async function openPosition(page: Page, overrides: Partial<Position> = {}) {
+  const [position] = buildPositions([overrides]);
+  const userId = await startWithPositions(page, [position]);
+  await page.getByTestId('position-row').click();
+  return {
+    userId,
+    positionRef: getPositionsCollection(db, userId).doc(position.id),
+  };
+}
+
+test('a position on chain shows its bounds and chart, and remembers a flip', async ({
+  page,
+}) => {
+  await startWithWallet(page, STARTER_WALLET.address);
+  await openTab(page, 'Positions');
+  await getPositionRow(page, 'WETH/USDC').click();
+  await expect(page.getByText('Min 2,504.92')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Price chart' })).toBeVisible();
+  expect(await findSeriousViolations(page)).toEqual([]);
+
+  await page.getByRole('button', { name: 'Flip price' }).click();
+  await expect(page.getByText('Min 0.00033346')).toBeVisible();
+
+  await page.reload();
+  await openTab(page, 'Positions');
+  await getPositionRow(page, 'WETH/USDC').click();
+  await expect(page.getByText('Min 0.00033346')).toBeVisible();
+});
+
+test('the alert switch and folder membership are saved', async ({ page }) => {
+  const { userId, positionRef } = await openPosition(page);
+  await saveFolder(userId, { name: 'Majors' });
+
+  await page.getByRole('switch', { name: 'Range alerts' }).click();
+  await expect
+    .poll(async () => (await positionRef.get()).get('alertEnabled'))
+    .toBe(false);
+
+  await page.getByRole('button', { name: 'Add to folder' }).click();
+  await page.getByRole('dialog').getByText('Majors').click();
+  const folderChip = page.getByRole('button', { name: 'Remove from Majors' });
+  await folderChip.click();
+  await expect(folderChip).toBeHidden();
+});
+
+test('huge fees and the performance figures stay whole at the largest text size', async ({
+  page,
+}) => {
+  await openPosition(page, {
+    token0Symbol: 'WWMEGALONGWW',
+    feesUncollected0: '123456789012.345678',
+    feesUncollected1: '987654.321',
+    performance: {
+      feeApr: 0.316,
+      rewardApr: null,
+      timeInRangeRatio: 0.94,
+      versusHoldingUsd: -212,
+    },
+  });
+  // The browser has no Dynamic Type. A narrower viewport gives text the same share of the width.
+  await page.setViewportSize({
+    width: Math.floor(375 / LARGEST_STANDARD_FONT_SCALE),
+    height: 1200,
+  });
+
+  for (const figure of ['123.46B', '987,654.32', '31.6%', '94.0%', '−$212']) {
+    await expect(page.getByText(figure)).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test('says so when the open position disappears', async ({ page }) => {
+  const { positionRef } = await openPosition(page);
+  await positionRef.delete();
+  await expect(
+    page.getByText('This position is no longer tracked'),
+  ).toBeVisible();
+
+  await page.getByRole('button', { name: 'See all positions' }).click();
+  await expect(page.getByRole('heading', { name: 'Positions' })).toBeVisible();
+});
