@@ -18,7 +18,11 @@ const STATUSES = ['success', 'reverted', 'failed', 'empty'] as const;
 /** One ABI word. Hex is left-padded, so a bytesN argument must be given as 32 bytes. */
 export type Word = Hex | bigint | number;
 
-export type Call = { view: View<unknown>; target: Address; args: Word[] };
+export type Call<Value = unknown> = {
+  view: View<Value>;
+  target: Address;
+  args: Word[];
+};
 
 export type CallResult<Value> =
   | { status: 'success'; value: Value }
@@ -31,14 +35,19 @@ function encodeUint(value: number, size: number): string {
   return value.toString(16).padStart(size * 2, '0');
 }
 
+function toHexDigits(value: Word): string {
+  if (typeof value === 'string') {
+    return value.slice(2);
+  }
+  const unsignedValue = value < 0 ? BigInt.asUintN(256, BigInt(value)) : value;
+  return unsignedValue.toString(16);
+}
+
 function encodeValue(value: Word, previousValue: Word | undefined): string {
   if (value === previousValue) {
     return REPEAT_VALUE;
   }
-  const digits =
-    typeof value === 'string'
-      ? value.slice(2)
-      : BigInt.asUintN(256, BigInt(value)).toString(16);
+  const digits = toHexDigits(value);
   const size = Math.ceil(digits.length / 2);
   return encodeUint(size, 1) + digits.padStart(size * 2, '0');
 }

@@ -1,4 +1,5 @@
 import type { Address, Hex, NetworkId } from '@rangebell/core';
+import { flatMap, flatten, groupBy, invariant } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { numberToHex } from 'viem';
 import type { z } from 'zod';
@@ -16,8 +17,9 @@ import type { View } from './defineView';
 
 const MAX_CONCURRENT_ETH_CALLS = 32;
 
-type QueuedCall<Value = unknown> = Call & {
-  resolve(result: CallResult<Value>): void;
+type QueueEntry<Value = unknown> = {
+  calls: Call<Value>[];
+  resolve(results: CallResult<Value>[]): void;
   reject(error: unknown): void;
 };
 
@@ -36,7 +38,7 @@ export class Snapshot {
     View<unknown>,
     Map<string, Promise<unknown>>
   >();
-  private queuesByView = new Map<View<unknown>, QueuedCall[]>();
+  private queue: QueueEntry[] = [];
   /** Falls when the provider refuses a batch. */
   private maxBatchCallCount = Infinity;
 
@@ -47,21 +49,25 @@ export class Snapshot {
     this.signal = signal;
   }
 
-  /** Returns the call's status with its value. */
-  call<Value>(
+  /** Returns each call's status and value. For thousands of calls, one promise costs far less than one each. */
+  callAll<Value>(calls: Call<Value>[]): Promise<CallResult<Value>[]> {
+    if (this.queue.length === 0) {
+      setImmediate(() => this.flushQueue());
+    }
+    return new Promise((resolve, reject) => {
+      const entry: QueueEntry<Value> = { calls, resolve, reject };
+      this.queue.push(entry);
+    });
+  }
+
+  async call<Value>(
     view: View<Value>,
     target: Address,
     ...args: Word[]
   ): Promise<CallResult<Value>> {
-    if (this.queuesByView.size === 0) {
-      setImmediate(() => this.flushQueues());
-    }
-    const queue = this.queuesByView.get(view) ?? [];
-    this.queuesByView.set(view, queue);
-    return new Promise((resolve, reject) => {
-      const call: QueuedCall<Value> = { view, target, args, resolve, reject };
-      queue.push(call);
-    });
+    const [result] = await this.callAll([{ view, target, args }]);
+    invariant(result, 'callAll returned no result');
+    return result;
   }
 
   /** Returns null unless the call succeeds. Identical reads are sent once. */
@@ -76,7 +82,9 @@ export class Snapshot {
     if (!reads.has(key)) {
       reads.set(
         key,
-        this.call(view, target, ...args).then(result => result.value),
+        this.callAll([{ view, target, args }]).then(
+          ([result]) => result?.value,
+        ),
       );
     }
     return reads.get(key);
@@ -88,14 +96,23 @@ export class Snapshot {
   }
 
   /** Settles all calls together, so that their follow-up calls share the next round trip. */
-  private async flushQueues(): Promise<void> {
-    const calls = [...this.queuesByView.values()].flat();
-    this.queuesByView = new Map();
+  private async flushQueue(): Promise<void> {
+    // Adjacent calls to one view share a group header.
+    const entries = Object.values(
+      groupBy(this.queue, ({ calls }) => calls[0]?.view.selector ?? ''),
+    ).flat();
+    this.queue = [];
     try {
-      const results = await this.executeCalls(calls);
-      results.forEach((result, index) => calls[index]?.resolve(result));
+      const results = await this.executeCalls(
+        flatMap(entries, ({ calls }) => calls),
+      );
+      let offset = 0;
+      for (const { calls, resolve } of entries) {
+        resolve(results.slice(offset, offset + calls.length));
+        offset += calls.length;
+      }
     } catch (error) {
-      calls.forEach(call => call.reject(error));
+      entries.forEach(({ reject }) => reject(error));
     }
   }
 
@@ -108,7 +125,7 @@ export class Snapshot {
         return head.concat(tail);
       }),
     );
-    return results.flat();
+    return flatten(results);
   }
 
   /** Returns results for as many leading calls as the provider's limits allow, and at least one. */

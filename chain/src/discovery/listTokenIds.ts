@@ -1,10 +1,10 @@
 import type { Address } from '@rangebell/core';
-import { compact, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { decodeFunctionResult, encodeFunctionData, parseAbi } from 'viem';
 import type { Snapshot } from '../batch/Snapshot';
 import { NFT } from '../protocols/nftViews';
 import type { ReadContext } from '../ReadContext';
-import type { Registry } from './registries';
+import { getRegistryAddress, type Registry } from './registries';
 import { searchSingleton } from './searchSingleton';
 
 const STAKED_VALUES_ABI = parseAbi([
@@ -25,12 +25,14 @@ async function readIdsByIndex(
   owner: Address,
   indexes: number[],
 ): Promise<number[]> {
-  const results = await Promise.all(
-    indexes.map(index =>
-      snapshot.read(NFT.tokenOfOwnerByIndex, contract, owner, index),
-    ),
+  const results = await snapshot.callAll(
+    indexes.map(index => ({
+      view: NFT.tokenOfOwnerByIndex,
+      target: contract,
+      args: [owner, index],
+    })),
   );
-  return compact(results).map(({ tokenId }) => tokenId);
+  return results.flatMap(({ value }) => (value ? [value.tokenId] : []));
 }
 
 async function readStakedIds(
@@ -52,7 +54,7 @@ async function* searchRegistry(
   { registry, owner, positionCount, confirmedIds }: TokenIdQuery,
 ): AsyncGenerator<number[]> {
   const { snapshot } = context;
-  const contract = registry.stakingAddress ?? registry.managerAddress;
+  const contract = getRegistryAddress(registry);
   switch (registry.kind) {
     case 'enumerable':
       // New ids are appended, but a removal moves the last id into the gap.

@@ -1,11 +1,12 @@
 import { HOUR_MS, type Address } from '@rangebell/core';
-import { differenceBy } from 'es-toolkit';
+import { differenceBy, zip } from 'es-toolkit';
 import type { ReadContext } from '../ReadContext';
 import { estimateBlockCount } from '../rpc/estimateBlockCount';
 import { getGauges, loadGaugeList, updateGaugeList } from './gaugeList';
 import {
+  createCountCall,
   getFixedRegistries,
-  readPositionCount,
+  toPositionCount,
   type Registry,
 } from './registries';
 
@@ -20,13 +21,12 @@ async function countPositions(
   registries: Registry[],
   owner: Address,
 ): Promise<Holding[]> {
-  const holdings = await Promise.all(
-    registries.map(async registry => ({
-      ...registry,
-      positionCount: await readPositionCount(snapshot, registry, owner),
-    })),
+  const results = await snapshot.callAll(
+    registries.map(registry => createCountCall(registry, owner)),
   );
-  return holdings.filter(holding => holding.positionCount !== 0);
+  return zip(registries, results.map(toPositionCount))
+    .filter(([, positionCount]) => positionCount !== 0)
+    .map(([registry, positionCount]) => ({ ...registry, positionCount }));
 }
 
 /** Asks every manager, MasterChef and gauge how many positions owner has there, and omits the zeros. */

@@ -4,7 +4,7 @@ import {
   type KnownPosition,
   type NetworkId,
 } from '@rangebell/core';
-import type { Snapshot } from '../batch/Snapshot';
+import type { Call, CallResult } from '../batch/Batch';
 import { findMasterChef, isSingleton } from '../protocols/deployments';
 import { NFT } from '../protocols/nftViews';
 import { GAUGE } from '../staking/aerodromeViews';
@@ -17,14 +17,12 @@ export type Registry = RegistryRef & {
   kind: 'enumerable' | 'gauge' | 'singleton';
 };
 
-export function isInRegistry(
-  position: RegistryRef,
-  registry: RegistryRef,
-): boolean {
-  return (
-    position.managerAddress === registry.managerAddress &&
-    position.stakingAddress === registry.stakingAddress
-  );
+/** Also takes a position, and then returns the address of the registry that counts it. */
+export function getRegistryAddress({
+  managerAddress,
+  stakingAddress,
+}: RegistryRef): Address {
+  return stakingAddress ?? managerAddress;
 }
 
 /** Returns the managers and MasterChefs. Gauges come from the gauge list. */
@@ -42,18 +40,22 @@ export function getFixedRegistries(network: NetworkId): Registry[] {
   });
 }
 
-/** Returns null when the count is unknown. */
-export async function readPositionCount(
-  snapshot: Snapshot,
-  { managerAddress, stakingAddress, kind }: Registry,
+export function createCountCall(
+  registry: Registry,
   owner: Address,
-): Promise<number | null> {
-  const view = kind === 'gauge' ? GAUGE.stakedCount : NFT.balanceOf;
-  const { status, value } = await snapshot.call(
-    view,
-    stakingAddress ?? managerAddress,
-    owner,
-  );
+): Call<{ count: number }> {
+  return {
+    view: registry.kind === 'gauge' ? GAUGE.stakedCount : NFT.balanceOf,
+    target: getRegistryAddress(registry),
+    args: [owner],
+  };
+}
+
+/** Returns null when the count is unknown. */
+export function toPositionCount({
+  status,
+  value,
+}: CallResult<{ count: number }>): number | null {
   // A contract that is not deployed yet holds nothing, and balanceOf reverts for the zero address.
   return status === 'failed' ? null : (value?.count ?? 0);
 }

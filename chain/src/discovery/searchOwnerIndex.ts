@@ -53,10 +53,12 @@ async function completePage(index: OwnerIndex, page: Page): Promise<Page> {
   // A queue of its own, so that the sweep neither delays nor fails the wallet's other calls.
   const { client, blockNumber, signal } = index.snapshot;
   const snapshot = new Snapshot(client, blockNumber, signal);
-  const results = await Promise.all(
-    tokenIds.map(tokenId =>
-      snapshot.call(OWNER_SUFFIX, index.managerAddress, tokenId),
-    ),
+  const results = await snapshot.callAll(
+    tokenIds.map(tokenId => ({
+      view: OWNER_SUFFIX,
+      target: index.managerAddress,
+      args: [tokenId],
+    })),
   );
   const newSuffixes = results.map(({ value }) => value?.suffix ?? NO_OWNER);
   const completedPage = {

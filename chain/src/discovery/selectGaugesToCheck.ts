@@ -1,5 +1,11 @@
 import { HOUR_MS, MINUTE_MS, type Address } from '@rangebell/core';
-import { chunk, differenceBy, intersectionBy, union } from 'es-toolkit';
+import {
+  chunk,
+  differenceBy,
+  groupBy,
+  intersectionBy,
+  union,
+} from 'es-toolkit';
 import type { ReadContext } from '../ReadContext';
 import { estimateBlockCount } from '../rpc/estimateBlockCount';
 import { getGauges, loadGaugeList, updateGaugeList } from './gaugeList';
@@ -36,7 +42,7 @@ function selectSweepSlice(
 export async function selectGaugesToCheck(
   context: ReadContext,
   owners: Address[],
-): Promise<Map<Address, Registry[]>> {
+): Promise<(owner: Address) => Registry[]> {
   const { network, blockNumber } = context.snapshot;
   const [storedList, allDeposits] = await Promise.all([
     loadGaugeList(context),
@@ -64,15 +70,14 @@ export async function selectGaugesToCheck(
     owners.length,
     context.block.time,
   );
-  return new Map(
-    owners.map(owner => {
-      const ownDeposits = deposits.filter(deposit => deposit.owner === owner);
-      const depositGauges = intersectionBy(
-        gauges,
-        ownDeposits,
-        getStakingAddress,
-      );
-      return [owner, union(depositGauges, sweepSlice)];
-    }),
-  );
+  const depositsByOwner = groupBy(deposits, deposit => deposit.owner);
+  return owner => {
+    const ownDeposits = depositsByOwner[owner];
+    return ownDeposits
+      ? union(
+          intersectionBy(gauges, ownDeposits, getStakingAddress),
+          sweepSlice,
+        )
+      : sweepSlice;
+  };
 }

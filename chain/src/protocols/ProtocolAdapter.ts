@@ -1,4 +1,5 @@
 import type { Address, Hex, TickRange } from '@rangebell/core';
+import type { View } from '../batch/defineView';
 
 /** The facts about a position that never change. */
 export type PositionLocation = TickRange & { poolAddress: Hex };
@@ -28,8 +29,9 @@ type PoolState = {
 
 /** One deployment's contracts at one block. A method returns null when a contract does not answer. */
 export interface ProtocolAdapter {
+  /** The position manager's view of a token id's liquidity. */
+  liquidityView: View<{ liquidity: bigint }>;
   readPositionSummary(tokenId: number): Promise<PositionSummary | null>;
-  readLiquidity(tokenId: number): Promise<bigint | null>;
   readPositionState(
     tokenId: number,
     location: PositionLocation,

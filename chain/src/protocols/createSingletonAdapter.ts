@@ -29,33 +29,19 @@ export function createSingletonAdapter(
     return key && key.tickSpacing !== 0 ? key : null;
   }
 
-  async function readLiquidity(tokenId: number) {
-    const { value } = await snapshot.call(
-      SINGLETON.getPositionLiquidity,
-      positionManager,
-      tokenId,
-    );
-    return value && value.liquidity;
-  }
-
   return {
-    readLiquidity,
+    liquidityView: SINGLETON.getPositionLiquidity,
 
     async readPositionSummary(tokenId) {
       const [location, liquidity] = await Promise.all([
         snapshot.read(fork.location, positionManager, tokenId),
-        readLiquidity(tokenId),
+        snapshot.read(SINGLETON.getPositionLiquidity, positionManager, tokenId),
       ]);
-      if (!location || liquidity === null) {
+      if (!location || !liquidity) {
         return null;
       }
-      const { encodedKey, tickLower, tickUpper } = location;
-      return {
-        poolAddress: hashPoolKey(encodedKey),
-        tickLower,
-        tickUpper,
-        liquidity,
-      };
+      const { encodedKey, ...range } = location;
+      return { poolAddress: hashPoolKey(encodedKey), ...range, ...liquidity };
     },
 
     async readPositionState(tokenId, { poolAddress, tickLower, tickUpper }) {

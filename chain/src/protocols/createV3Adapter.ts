@@ -10,6 +10,8 @@ export function createV3Adapter(
 ): ProtocolAdapter {
   const fork = V3_FORKS[protocol];
   return {
+    liquidityView: V3_MANAGER.liquidity,
+
     async readPositionSummary(tokenId) {
       const { value } = await snapshot.call(
         V3_MANAGER.summary,
@@ -35,15 +37,6 @@ export function createV3Adapter(
           liquidity,
         }
       );
-    },
-
-    async readLiquidity(tokenId) {
-      const { value } = await snapshot.call(
-        V3_MANAGER.liquidity,
-        positionManager,
-        tokenId,
-      );
-      return value && value.liquidity;
     },
 
     readPositionState(tokenId) {

@@ -1,128 +1,62 @@
-import type {
-  Address,
-  KnownPosition,
-  WalletQuery,
-  WalletsCheck,
-} from '@rangebell/core';
-import {
-  getFixedRegistries,
-  isInRegistry,
-  readPositionCount,
-  type Registry,
-} from '../discovery/registries';
+import type { Address, WalletQuery, WalletsCheck } from '@rangebell/core';
+import { flatMap, flatten } from 'es-toolkit';
+import { getFixedRegistries } from '../discovery/registries';
 import { selectGaugesToCheck } from '../discovery/selectGaugesToCheck';
 import { readCurrentTicks } from '../protocols/readCurrentTicks';
 import type { ReadContext } from '../ReadContext';
-import { readCustody } from './readCustody';
-
-type Comparison = 'equal' | 'changed' | 'unreadable';
-
-type OwnerComparison = { owner: Address; comparisons: Comparison[] };
-
-async function comparePosition(
-  context: ReadContext,
-  owner: Address,
-  position: KnownPosition,
-): Promise<Comparison> {
-  const { protocol } = context.getAdapters(position.managerAddress);
-  const [custody, liquidity] = await Promise.all([
-    readCustody(context, owner, position),
-    protocol.readLiquidity(Number(position.positionKey)),
-  ]);
-  if (custody.status !== 'owned') {
-    return custody.status === 'unreadable' ? 'unreadable' : 'changed';
-  }
-  if (liquidity === null) {
-    return 'unreadable';
-  }
-  const isEqual =
-    liquidity === position.liquidity &&
-    custody.stakingAddress === position.stakingAddress;
-  return isEqual ? 'equal' : 'changed';
-}
-
-/** While every known position is in place, an equal count proves that there is no new one. */
-async function compareCount(
-  { snapshot }: ReadContext,
-  { owner, knownPositions }: WalletQuery,
-  registry: Registry,
-): Promise<Comparison> {
-  const positionCount = await readPositionCount(snapshot, registry, owner);
-  if (positionCount === null) {
-    return 'unreadable';
-  }
-  const knownCount = knownPositions.filter(position =>
-    isInRegistry(position, registry),
-  ).length;
-  return positionCount === knownCount ? 'equal' : 'changed';
-}
-
-function compareKnownState(
-  context: ReadContext,
-  wallets: WalletQuery[],
-): Promise<OwnerComparison[]> {
-  const registries = getFixedRegistries(context.snapshot.network);
-  return Promise.all(
-    wallets.map(async wallet => {
-      const { owner, knownPositions } = wallet;
-      const comparisons = await Promise.all([
-        ...knownPositions.map(position =>
-          comparePosition(context, owner, position),
-        ),
-        ...registries.map(registry => compareCount(context, wallet, registry)),
-      ]);
-      return { owner, comparisons };
-    }),
-  );
-}
+import {
+  compareCounts,
+  compareHolders,
+  compareLiquidity,
+  compareStakers,
+  type Comparison,
+} from './comparisons';
 
 async function compareGaugeCounts(
   context: ReadContext,
   wallets: WalletQuery[],
-): Promise<OwnerComparison[]> {
-  const gaugesByOwner = await selectGaugesToCheck(
+): Promise<Comparison[]> {
+  const getGauges = await selectGaugesToCheck(
     context,
     wallets.map(wallet => wallet.owner),
   );
-  return Promise.all(
-    wallets.map(async wallet => {
-      const gauges = gaugesByOwner.get(wallet.owner) ?? [];
-      const comparisons = await Promise.all(
-        gauges.map(gauge => compareCount(context, wallet, gauge)),
-      );
-      return { owner: wallet.owner, comparisons };
-    }),
-  );
+  return compareCounts(context, wallets, getGauges);
 }
 
-function findOwners(
-  results: OwnerComparison[],
-  comparison: Comparison,
-): Set<Address> {
-  return new Set(
-    results
-      .filter(result => result.comparisons.includes(comparison))
-      .map(result => result.owner),
-  );
+function getOwners(comparisons: Comparison[]): Set<Address> {
+  return new Set(comparisons.map(({ owner }) => owner));
 }
 
 export async function checkWallets(
   context: ReadContext,
   wallets: WalletQuery[],
 ): Promise<WalletsCheck> {
-  const [knownResults, gaugeResults, tickByPoolAddress] = await Promise.all([
-    compareKnownState(context, wallets),
-    compareGaugeCounts(context, wallets),
+  const { snapshot, block } = context;
+  const positions = flatMap(wallets, ({ owner, knownPositions }) =>
+    knownPositions.map(position => ({ owner, position })),
+  );
+  const registries = getFixedRegistries(snapshot.network);
+
+  const [tickByPoolAddress, ...comparisonLists] = await Promise.all([
     readCurrentTicks(
-      context.snapshot,
-      wallets.flatMap(wallet => wallet.knownPositions),
+      snapshot,
+      positions.map(({ position }) => position),
     ),
+    compareLiquidity(context, positions),
+    compareHolders(context, positions),
+    compareStakers(context, positions),
+    compareCounts(context, wallets, () => registries),
+    compareGaugeCounts(context, wallets),
   ]);
-  const results = [...knownResults, ...gaugeResults];
+  const comparisons = flatten(comparisonLists);
   return {
-    block: context.block,
+    block,
     tickByPoolAddress,
-    changedOwners: findOwners(results, 'changed'),
-    unreadableOwners: findOwners(results, 'unreadable'),
+    changedOwners: getOwners(
+      comparisons.filter(({ isEqual }) => isEqual === false),
+    ),
+    unreadableOwners: getOwners(
+      comparisons.filter(({ isEqual }) => isEqual === null),
+    ),
   };
 }

@@ -7,7 +7,7 @@ import type {
 import { difference } from 'es-toolkit';
 import { listTokenIds } from '../discovery/listTokenIds';
 import type { Holding } from '../discovery/readHoldings';
-import { isInRegistry, type Registry } from '../discovery/registries';
+import { getRegistryAddress, type Registry } from '../discovery/registries';
 import type { ReadContext } from '../ReadContext';
 import type { PositionOutcome } from './readKnownPosition';
 import { readPosition } from './readPosition';
@@ -48,7 +48,9 @@ export async function readNewPositions(
     return { outcomes: [], unlistedCount: 1 };
   }
   const confirmedIds = knownReadings
-    .filter(reading => isInRegistry(reading, registry))
+    .filter(
+      reading => getRegistryAddress(reading) === getRegistryAddress(registry),
+    )
     .map(getTokenId);
   const tokenIds = await listTokenIds(context, {
     registry,
