@@ -17,7 +17,7 @@ export async function createWidgetToken(
 export async function fetchWidgetArchive(session: Session) {
   const filter = { fieldValues: {} };
   const [firstPage, archivedCount] = await Promise.all([
-    fetchArchivePage(session, filter, { offset: 0 }),
+    fetchArchivePage(session, filter, {}),
     countArchivedPositions(session, filter),
   ]);
   const positions = firstPage.positions.slice(0, MAX_WIDGET_ROWS);

@@ -1,15 +1,8 @@
-import {
-  getFolderItemId,
-  planFolderAdditions,
-  type Folder,
-  type Position,
-} from '@rangebell/core';
+import type { Folder, FolderItem, Position } from '@rangebell/core';
 import { range } from 'es-toolkit';
-import { getFolderItemsCollection } from '../../../backend/src/db/folderItems';
-import { getFoldersCollection } from '../../../backend/src/db/folders';
 import { getPositionsCollection } from '../../../backend/src/db/positions';
 import { buildPosition, USER_ID } from '../../fixtures';
-import type { TestContext } from '../support';
+import { createFolder, type TestContext } from '../support';
 
 export function buildPositions(
   firstKey: number,
@@ -34,18 +27,15 @@ export async function savePositions(
 
 /** Saves folder with one item per position, in the given order, and returns the items. */
 export async function saveFolder(
-  { db }: TestContext,
+  context: TestContext,
   folder: Folder,
   positions: Position[],
-) {
-  const positionIds = positions.map(position => position.id);
-  const items = planFolderAdditions(folder.id, [], positionIds);
-  const batch = db.batch();
-  batch.set(getFoldersCollection(db, folder.userId).doc(folder.id), folder);
-  for (const item of items) {
-    const itemId = getFolderItemId(folder.id, item.positionId);
-    batch.set(getFolderItemsCollection(db, folder.userId).doc(itemId), item);
-  }
-  await batch.commit();
-  return items;
+): Promise<FolderItem[]> {
+  const orders = positions.map(({ id }, order) => [id, order] as const);
+  await createFolder(context, folder, Object.fromEntries(orders));
+  return orders.map(([positionId, order]) => ({
+    folderId: folder.id,
+    positionId,
+    order,
+  }));
 }
