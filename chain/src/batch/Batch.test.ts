@@ -20,7 +20,7 @@ function buildBatch(callCount: number): Batch {
   return batch;
 }
 
-test('the ticks of 1,000 singleton pools fit one eth_call', () => {
+test('1,000 calls with a 32-byte argument fit one batch', () => {
   expect(planBatches(buildTickCalls(1000), Infinity)).toHaveLength(1);
 });
 

@@ -1,21 +1,9 @@
 import type { Address, Hex, NetworkId } from '@rangebell/core';
-import { flatMap, flatten, groupBy, invariant } from 'es-toolkit';
-import pLimit from 'p-limit';
-import { numberToHex } from 'viem';
-import type { z } from 'zod';
+import { flatMap, groupBy, invariant } from 'es-toolkit';
 import type { RpcClient } from '../rpc/RpcClient';
-import { isSplittableError } from '../rpc/RpcError';
-import { hexSchema } from '../rpc/schemas';
-import {
-  planBatches,
-  type Batch,
-  type Call,
-  type CallResult,
-  type Word,
-} from './Batch';
+import type { Call, CallResult, Word } from './Batch';
+import { CallExecutor } from './CallExecutor';
 import type { View } from './defineView';
-
-const MAX_CONCURRENT_ETH_CALLS = 32;
 
 type QueueEntry<Value = unknown> = {
   calls: Call<Value>[];
@@ -33,20 +21,19 @@ export class Snapshot {
   readonly network: NetworkId;
   readonly blockNumber: number;
   readonly signal?: AbortSignal;
-  private readonly limitConcurrency = pLimit(MAX_CONCURRENT_ETH_CALLS);
+  private readonly executor: CallExecutor;
   private readonly readsByView = new Map<
     View<unknown>,
     Map<string, Promise<unknown>>
   >();
   private queue: QueueEntry[] = [];
-  /** Falls when the provider refuses a batch. */
-  private maxBatchCallCount = Infinity;
 
   constructor(client: RpcClient, blockNumber: number, signal?: AbortSignal) {
     this.client = client;
     this.network = client.network;
     this.blockNumber = blockNumber;
     this.signal = signal;
+    this.executor = new CallExecutor(client, blockNumber, signal);
   }
 
   /** Returns each call's status and value. For thousands of calls, one promise costs far less than one each. */
@@ -92,7 +79,7 @@ export class Snapshot {
 
   /** Sends a plain eth_call, for return data of unknown length. Rejects when it reverts. */
   callDirectly(target: Address, data: Hex): Promise<Hex> {
-    return this.sendEthCall({ to: target, data }, hexSchema, true);
+    return this.executor.executeDirectCall(target, data);
   }
 
   /** Settles all calls together, so that their follow-up calls share the next round trip. */
@@ -103,7 +90,7 @@ export class Snapshot {
     ).flat();
     this.queue = [];
     try {
-      const results = await this.executeCalls(
+      const results = await this.executor.executeCalls(
         flatMap(entries, ({ calls }) => calls),
       );
       let offset = 0;
@@ -114,54 +101,5 @@ export class Snapshot {
     } catch (error) {
       entries.forEach(({ reject }) => reject(error));
     }
-  }
-
-  private async executeCalls(calls: Call[]): Promise<CallResult<unknown>[]> {
-    const batches = planBatches(calls, this.maxBatchCallCount);
-    const results = await Promise.all(
-      batches.map(async batch => {
-        const head = await this.executePrefix(batch, batches.length > 1);
-        const tail = await this.executeCalls(batch.calls.slice(head.length));
-        return head.concat(tail);
-      }),
-    );
-    return flatten(results);
-  }
-
-  /** Returns results for as many leading calls as the provider's limits allow, and at least one. */
-  private async executePrefix(
-    batch: Batch,
-    isBatchable: boolean,
-  ): Promise<CallResult<unknown>[]> {
-    try {
-      return await this.sendEthCall(
-        { data: batch.encodeRequest() },
-        hexSchema.transform(response => batch.decodeResponse(response)),
-        isBatchable,
-      );
-    } catch (error) {
-      if (!isSplittableError(error) || batch.calls.length === 1) {
-        throw error;
-      }
-      const halfCount = Math.ceil(batch.calls.length / 2);
-      this.maxBatchCallCount = Math.min(this.maxBatchCallCount, halfCount);
-      return this.executeCalls(batch.calls.slice(0, this.maxBatchCallCount));
-    }
-  }
-
-  private sendEthCall<Result>(
-    transaction: { to?: Address; data: string },
-    resultSchema: z.ZodType<Result>,
-    isBatchable: boolean,
-  ): Promise<Result> {
-    return this.limitConcurrency(() =>
-      this.client.request({
-        method: 'eth_call',
-        params: [transaction, numberToHex(this.blockNumber)],
-        resultSchema,
-        signal: this.signal,
-        isBatchable,
-      }),
-    );
   }
 }

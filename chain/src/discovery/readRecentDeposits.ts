@@ -102,7 +102,7 @@ export async function readRecentDeposits({
   for await (const { logs, toBlock } of pages) {
     const newDeposits = compact(logs.map(decodeDeposit)).reverse();
     feed = {
-      lastBlockNumber: toBlock,
+      lastBlockNumber: Math.max(feed.lastBlockNumber, toBlock),
       deposits: pruneDeposits(
         [...newDeposits, ...feed.deposits],
         oldestBlockNumber,

@@ -1,8 +1,7 @@
-import type { Hex, PoolRef } from '@rangebell/core';
+import { findDeployment, type Hex, type PoolRef } from '@rangebell/core';
 import { compact, uniqBy } from 'es-toolkit';
 import type { Snapshot } from '../batch/Snapshot';
 import { createAdapter } from './createAdapter';
-import { getDeployment } from './deployments';
 
 /** Returns each pool's tick by poolAddress, with no entry for a pool that does not answer. */
 export async function readCurrentTicks(
@@ -12,9 +11,10 @@ export async function readCurrentTicks(
   const uniquePools = uniqBy(pools, pool => pool.poolAddress);
   const entries = await Promise.all(
     uniquePools.map(async ({ managerAddress, poolAddress }) => {
-      const deployment = getDeployment(snapshot.network, managerAddress);
-      const adapter = createAdapter(snapshot, deployment);
-      const tick = await adapter.readCurrentTick(poolAddress);
+      const deployment = findDeployment(snapshot.network, managerAddress);
+      const tick = deployment
+        ? await createAdapter(snapshot, deployment).readCurrentTick(poolAddress)
+        : null;
       return tick === null ? null : ([poolAddress, tick] as const);
     }),
   );

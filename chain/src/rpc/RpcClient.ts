@@ -7,7 +7,7 @@ import {
 import { delay, mapValues, random } from 'es-toolkit';
 import { numberToHex } from 'viem';
 import { RpcEndpoint, type RpcRequest } from './RpcEndpoint';
-import { isSplittableError, RpcError, type RpcErrorKind } from './RpcError';
+import { RpcError, type RpcErrorKind } from './RpcError';
 import { getRpcUrlVariable, type RpcUrls } from './rpcUrls';
 import { blockSchema } from './schemas';
 
@@ -19,9 +19,28 @@ const MAX_ATTEMPTS_BY_KIND: Partial<Record<RpcErrorKind, number>> = {
   rejected: 2,
   timeout: 2,
 };
+/** Most specific first. */
+const REQUEST_ERROR_KINDS: RpcErrorKind[] = [
+  'reverted',
+  'too_large',
+  'missing_block',
+  'rejected',
+];
 const FIRST_BACKOFF_MS = 100;
 /** An older head block means that the node is lagging or frozen. */
 const MAX_HEAD_AGE_MS = MINUTE_MS;
+
+function getBackoffMs(attempt: number): number {
+  return FIRST_BACKOFF_MS * 2 ** (attempt - 1) * random(1, 1.5);
+}
+
+/** Returns an RpcError and rethrows anything else, such as an abort. */
+function catchRpcError(error: unknown): RpcError {
+  if (error instanceof RpcError) {
+    return error;
+  }
+  throw error;
+}
 
 /** One network's endpoints, with failover and exponential backoff. */
 export class RpcClient {
@@ -37,35 +56,31 @@ export class RpcClient {
     );
   }
 
+  /** Tries each endpoint in turn, then backs off and tries those again whose error may pass. */
   async request<Result>(request: RpcRequest<Result>): Promise<Result> {
     const remainingEndpoints = new Set(this.endpoints);
     const finalErrors: RpcError[] = [];
-    for (let attempt = 1; remainingEndpoints.size > 0; attempt++) {
-      if (attempt > 1) {
-        const backoffMs = FIRST_BACKOFF_MS * 2 ** (attempt - 2);
-        await delay(backoffMs * random(1, 1.5), { signal: request.signal });
-      }
+    for (let attempt = 1; ; attempt++) {
       for (const endpoint of remainingEndpoints) {
-        try {
-          const result = await endpoint.request(request);
+        const outcome = await endpoint.request(request).catch(catchRpcError);
+        if (!(outcome instanceof RpcError)) {
           this.preferEndpoint(endpoint);
-          return result;
-        } catch (error) {
-          if (!(error instanceof RpcError)) {
-            throw error;
-          }
-          if (attempt >= (MAX_ATTEMPTS_BY_KIND[error.kind] ?? 1)) {
-            remainingEndpoints.delete(endpoint);
-            finalErrors.push(error);
-          }
+          return outcome;
+        }
+        if (attempt >= (MAX_ATTEMPTS_BY_KIND[outcome.kind] ?? 1)) {
+          remainingEndpoints.delete(endpoint);
+          finalErrors.push(outcome);
         }
       }
-      // A smaller request to a live endpoint beats waiting for a failing one.
-      if (finalErrors.some(isSplittableError)) {
-        break;
+      // A smaller request to a live endpoint is faster than waiting for a failing one.
+      if (
+        remainingEndpoints.size === 0 ||
+        finalErrors.some(({ kind }) => kind === 'too_large')
+      ) {
+        throw this.selectError(finalErrors);
       }
+      await delay(getBackoffMs(attempt), { signal: request.signal });
     }
-    throw this.selectError(finalErrors);
   }
 
   /** Returns null when the node does not have the block. */
@@ -117,9 +132,11 @@ export class RpcClient {
 
   /** Prefers an error about the request, which the caller can act on, to one about an endpoint. */
   private selectError(errors: RpcError[]): RpcError {
+    const requestErrors = REQUEST_ERROR_KINDS.flatMap(kind =>
+      errors.filter(error => error.kind === kind),
+    );
     return (
-      errors.find(isSplittableError) ??
-      errors.find(({ kind }) => ['reverted', 'missing_block'].includes(kind)) ??
+      requestErrors[0] ??
       errors[0] ??
       new RpcError('not_configured', getRpcUrlVariable(this.network))
     );

@@ -1,5 +1,10 @@
-import type { Address, WalletQuery, WalletsCheck } from '@rangebell/core';
-import { flatMap, flatten } from 'es-toolkit';
+import {
+  findDeployment,
+  type Address,
+  type WalletQuery,
+  type WalletsCheck,
+} from '@rangebell/core';
+import { flatMap, flatten, partition } from 'es-toolkit';
 import { getFixedRegistries } from '../discovery/registries';
 import { selectGaugesToCheck } from '../discovery/selectGaugesToCheck';
 import { readCurrentTicks } from '../protocols/readCurrentTicks';
@@ -23,8 +28,8 @@ async function compareGaugeCounts(
   return compareCounts(context, wallets, getGauges);
 }
 
-function getOwners(comparisons: Comparison[]): Set<Address> {
-  return new Set(comparisons.map(({ owner }) => owner));
+function getOwners(items: { owner: Address }[]): Set<Address> {
+  return new Set(items.map(({ owner }) => owner));
 }
 
 export async function checkWallets(
@@ -32,8 +37,13 @@ export async function checkWallets(
   wallets: WalletQuery[],
 ): Promise<WalletsCheck> {
   const { snapshot, block } = context;
-  const positions = flatMap(wallets, ({ owner, knownPositions }) =>
-    knownPositions.map(position => ({ owner, position })),
+  // A deployment that has left the table must not fail the other wallets.
+  const [positions, unsupportedPositions] = partition(
+    flatMap(wallets, ({ owner, knownPositions }) =>
+      knownPositions.map(position => ({ owner, position })),
+    ),
+    ({ position }) =>
+      findDeployment(snapshot.network, position.managerAddress) !== undefined,
   );
   const registries = getFixedRegistries(snapshot.network);
 
@@ -55,8 +65,9 @@ export async function checkWallets(
     changedOwners: getOwners(
       comparisons.filter(({ isEqual }) => isEqual === false),
     ),
-    unreadableOwners: getOwners(
-      comparisons.filter(({ isEqual }) => isEqual === null),
-    ),
+    unreadableOwners: getOwners([
+      ...comparisons.filter(({ isEqual }) => isEqual === null),
+      ...unsupportedPositions,
+    ]),
   };
 }

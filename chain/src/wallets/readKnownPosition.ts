@@ -1,8 +1,9 @@
-import type {
-  Address,
-  KnownPosition,
-  PositionReading,
-  PositionRef,
+import {
+  findDeployment,
+  type Address,
+  type KnownPosition,
+  type PositionReading,
+  type PositionRef,
 } from '@rangebell/core';
 import type { ReadContext } from '../ReadContext';
 import { readCustody } from './readCustody';
@@ -21,6 +22,9 @@ export async function readKnownPosition(
     managerAddress: position.managerAddress,
     positionKey: position.positionKey,
   };
+  if (!findDeployment(context.snapshot.network, ref.managerAddress)) {
+    return { status: 'unreadable', ref };
+  }
   // Custody rarely changes, so both reads share a round trip.
   const [custody, optimisticReading] = await Promise.all([
     readCustody(context, owner, position),

@@ -30,7 +30,7 @@ test.each([
   expect(isWebAddressSymbol(symbol)).toBe(true);
 });
 
-test.each(['USDC', 'USDC.e', 'BTC.b', 'PEPE2.0'])(
+test.each(['USDC', 'USDC.e', 'BTC.b', 'PEPE2.0', 'Mr. Frog'])(
   '%s is not a web address',
   symbol => {
     expect(isWebAddressSymbol(symbol)).toBe(false);

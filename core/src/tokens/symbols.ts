@@ -5,7 +5,7 @@ const INVISIBLE_PATTERN = /[\p{C}\p{M}\u115f\u1160\u2800\u3164\uffa0\ufffd]/gu;
 
 /** A scheme, "www.", or a label with a suffix of two or more letters, so that USDC.e and BTC.b do not match. */
 const WEB_ADDRESS_PATTERN =
-  /:\/\/|www\.|[\p{L}\d] ?[[(]?[.\u3002\u00b7][\])]? ?\p{L}{2}/iu;
+  /:\/\/|www\.|[\p{L}\d]([.\u3002]|[ [(]\.[ \])])\p{L}{2}/iu;
 
 export function isWebAddressSymbol(symbol: string): boolean {
   return WEB_ADDRESS_PATTERN.test(symbol.normalize('NFKC'));

@@ -1,4 +1,5 @@
 import { createMemoryChainCache } from '@rangebell/chain';
+import { range } from 'es-toolkit';
 import { numberToHex } from 'viem';
 import type { LocalPool, LocalPosition } from '../../../dev/chains';
 import {
@@ -64,6 +65,20 @@ test('the log of a position that has left the wallet again is ignored', async ()
   );
 
   expect((await wallet.read()).positions).toMatchObject([toRef(keptPosition)]);
+});
+
+test('the ticks of 1,000 pools take at most three eth_calls', async () => {
+  const uninitializedPools = range(999).map(index => ({
+    ...pool,
+    poolAddress: numberToHex(index, { size: 32 }),
+  }));
+
+  const { tickByPoolAddress } = await fixture
+    .createReader()
+    .readPoolTicks('base', [...uninitializedPools, pool]);
+
+  expect(tickByPoolAddress).toEqual(new Map([[pool.poolAddress, 0]]));
+  expect(fixture.proxy.stats.callCountByMethod.eth_call).toBeLessThanOrEqual(3);
 });
 
 describe('a position minted 25,000 blocks ago', () => {

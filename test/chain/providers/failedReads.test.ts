@@ -4,7 +4,8 @@ import {
   type KnownPosition,
 } from '@rangebell/core';
 import { concatHex, numberToHex } from 'viem';
-import type { LocalPosition, RpcProxyOptions } from '../../../dev/chains';
+import { deriveAddress, type LocalPosition } from '../../../dev/chains';
+import { buildPositionReading } from '../../fixtures';
 import {
   startReaderFixture,
   toRef,
@@ -39,7 +40,7 @@ afterEach(async () => {
   await restoreChain();
 });
 
-test.each<[string, ReturnType<NonNullable<RpcProxyOptions['interceptCall']>>]>([
+test.each([
   ['a rate limit', { error: { code: 429, message: 'Too many requests' } }],
   ['an internal error', { error: { code: -32603, message: 'Internal error' } }],
   ['an empty result', { result: '0x' }],
@@ -109,6 +110,30 @@ describe('a manager that runs out of gas', () => {
 
     expect(check.unreadableOwners).toEqual(new Set([wallet.owner]));
     expect(check.changedOwners.size).toBe(0);
+  });
+});
+
+describe('a known position of a deployment that has left the table', () => {
+  const ref = {
+    managerAddress: deriveAddress('retired manager'),
+    positionKey: '1',
+  };
+
+  function addRetiredPosition(): KnownPosition[] {
+    return [...knownPositions, buildPositionReading(ref)];
+  }
+
+  test('is unreadable and keeps the others', async () => {
+    expect(await wallet.read(addRetiredPosition())).toMatchObject({
+      positions: knownPositions,
+      unreadable: [ref],
+    });
+  });
+
+  test('makes only its wallet unreadable in a check', async () => {
+    const { unreadableOwners } = await wallet.check(addRetiredPosition());
+
+    expect(unreadableOwners).toEqual(new Set([wallet.owner]));
   });
 });
 

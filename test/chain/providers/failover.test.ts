@@ -90,6 +90,14 @@ test('a frozen endpoint gives way to one with a newer head', async () => {
   );
 });
 
+test('an endpoint that hangs gives way after the request timeout', async () => {
+  faultyProxy.setOptions({ interceptRequest: () => 'hang' });
+
+  const { positions } = await scanWallet([faultyUrl, fixture.proxy.url]);
+
+  expect(positions).toHaveLength(1);
+});
+
 test('later requests skip an endpoint that failed', async () => {
   faultyProxy.setOptions({ interceptRequest: () => 'disconnect' });
   faultyProxy.resetStats();
