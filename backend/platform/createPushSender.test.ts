@@ -3,7 +3,7 @@ import { createPushSender } from './createPushSender';
 
 const logError = jest.spyOn(logger, 'error').mockImplementation();
 
-test.each([undefined, '', 'none'])(
+test.each([undefined, '', 'none', './AuthKey.p8'])(
   'a send fails when APNS_KEY is %p',
   async key => {
     const sender = createPushSender({

@@ -1,11 +1,18 @@
+import { createPrivateKey } from 'node:crypto';
 import type { PushSender } from '@rangebell/core';
+import { attempt } from 'es-toolkit';
 import { logger } from 'firebase-functions/logger';
 import { z } from 'zod';
 import { createApnsPushSender } from './createApnsPushSender';
 
+function isPrivateKey(pem: string): boolean {
+  const [error] = attempt(() => createPrivateKey(pem));
+  return error === null;
+}
+
 const apnsSettingsSchema = z.object({
-  /** The contents of the .p8 file. node-apn would read any other string as a path. */
-  APNS_KEY: z.string().includes('BEGIN PRIVATE KEY'),
+  /** The contents of the .p8 file. */
+  APNS_KEY: z.string().refine(isPrivateKey),
   APNS_KEY_ID: z.string().trim().min(1),
   APNS_TEAM_ID: z.string().trim().min(1),
   APNS_BUNDLE_ID: z.string().trim().min(1),

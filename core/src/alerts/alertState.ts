@@ -17,7 +17,7 @@ export const alertStateSchema = z.object({
   currentZone: z.enum(RANGE_ZONES),
   lastExitAlertAt: z.number().nullable(),
   holdReason: z.enum(['quiet_hours', 'repeat_window', 'backoff']).nullable(),
-  failure: z.object({ firstAt: z.number(), lastAt: z.number() }).nullable(),
+  failure: z.object({ firstAt: z.number(), retryAt: z.number() }).nullable(),
   /** Stored before a send and cleared after it, so it survives only a crash. */
   unconfirmedSendAt: z.number().nullable(),
 });

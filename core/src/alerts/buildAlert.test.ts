@@ -1,5 +1,6 @@
-import { buildPosition, buildWallet } from '../../../test/fixtures';
+import { buildPosition, buildWallet, NOW } from '../../../test/fixtures';
 import type { AlertKind, Position } from '../documents';
+import { HOUR_MS } from '../durations';
 import { buildAlert } from './buildAlert';
 
 const UNLISTED_TOKEN = '0x1111111111111111111111111111111111111111';
@@ -9,10 +10,15 @@ function buildPositionAlert(
   overrides: Partial<Position>,
   wallet = buildWallet(),
 ) {
-  return buildAlert('alert-1', kind, {
-    position: buildPosition(overrides),
-    wallet,
-  });
+  return buildAlert(
+    'alert-1',
+    kind,
+    {
+      position: buildPosition(overrides),
+      wallet,
+    },
+    NOW,
+  );
 }
 
 test('an exit names the pair, side, range, exchange, network and wallet', () => {
@@ -66,6 +72,14 @@ test('the price of a drained pool is left out', () => {
   });
 
   expect(body).toContain('The price is above your 2,505–2,999 range.');
+});
+
+test('a price that was read an hour ago is left out', () => {
+  const { body } = buildPositionAlert('back_in_range', {
+    updatedAt: NOW - HOUR_MS,
+  });
+
+  expect(body).toContain('The price is inside your 2,505–2,999 range.');
 });
 
 test('unknown decimals leave out every price', () => {

@@ -7,6 +7,7 @@ import {
 } from '../display';
 import type { AlertKind, Position, Wallet } from '../documents';
 import { DEX_NAMES, NETWORKS } from '../networks';
+import { isStale } from '../positions';
 
 export type AlertSubject = { position: Position; wallet: Wallet };
 
@@ -32,10 +33,17 @@ function describeSide(kind: AlertKind, view: RangeView): string {
   return view.edgeDistanceRatio === 0 ? `just ${view.side}` : view.side;
 }
 
-function describePrice(kind: AlertKind, position: Position): string {
+function describePrice(
+  kind: AlertKind,
+  position: Position,
+  now: number,
+): string {
   const view = getRangeView(position);
   const hasPrices = view.price !== UNKNOWN_VALUE;
-  const price = hasPrices && position.priceReliable ? view.price : 'The price';
+  // An alert that was held is sent long after its position was read.
+  const isPriceCurrent =
+    position.priceReliable && !isStale(position.updatedAt, now);
+  const price = hasPrices && isPriceCurrent ? view.price : 'The price';
   const range =
     hasPrices && !view.isFullRange ? `${view.min}–${view.max} range` : 'range';
   return `${price} is ${describeSide(kind, view)} your ${range}.`;
@@ -51,6 +59,7 @@ export function buildAlert(
   id: string,
   kind: AlertKind,
   subject: AlertSubject,
+  now: number,
 ): Alert {
   const pairName = getSafePairName(subject.position);
   return {
@@ -59,6 +68,6 @@ export function buildAlert(
     positionId: subject.position.id,
     pairName,
     title: `${pairName} is ${ALERT_PHRASES[kind]}`,
-    body: `${describePrice(kind, subject.position)} ${describeLocation(subject)}`,
+    body: `${describePrice(kind, subject.position, now)} ${describeLocation(subject)}`,
   };
 }

@@ -1,6 +1,6 @@
 import { minBy } from 'es-toolkit';
 import type { AlertEvent } from '../documents';
-import { DAY_MS } from '../durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
 import {
   getPendingAlertKind,
   settleAlert,
@@ -14,10 +14,13 @@ import type { AlertOutcome, DeliveryPlan } from './planDelivery';
 
 const RETRY_PERIOD_MS = DAY_MS;
 
+/** The retry delay doubles up to this. A user without a device rarely gains one. */
+const MAX_BACKOFF_MS = { send_failed: 15 * MINUTE_MS, no_device: 4 * HOUR_MS };
+
 /** failureReason is null when at least one device accepted the push. */
 export type PushAttempt = {
   push: AlertPush;
-  failureReason: 'no_device' | 'send_failed' | null;
+  failureReason: keyof typeof MAX_BACKOFF_MS | null;
 };
 
 export type DeliveryResult = {
@@ -40,18 +43,19 @@ function getSendOutcome(
     { delivery, reason: failureReason },
     now,
   );
-  if (delivery === 'sent') {
+  if (failureReason === null) {
     return { state: settleAlert(state, now), event };
   }
   const firstAt = state.failure?.firstAt ?? now;
   if (now - firstAt >= RETRY_PERIOD_MS) {
     return { state: settleAlert(state) };
   }
+  const retryAt = now + Math.min(now - firstAt, MAX_BACKOFF_MS[failureReason]);
   return {
     state: {
       ...state,
       holdReason: 'backoff',
-      failure: { firstAt, lastAt: now },
+      failure: { firstAt, retryAt },
     },
     event: state.failure === null ? event : undefined,
   };

@@ -4,10 +4,6 @@ import { getPendingAlertKind, type AlertState } from './alertState';
 
 export const REPEAT_WINDOW_MS = 30 * MINUTE_MS;
 
-/** The retry delay, as a fraction of the time for which sends have been failing. */
-const BACKOFF_RATIO = 0.25;
-const MAX_BACKOFF_MS = 30 * MINUTE_MS;
-
 export type AlertConditions = {
   now: number;
   alertsEnabled: boolean;
@@ -27,14 +23,6 @@ export function getRepeatWindowEnd({ lastExitAlertAt }: AlertState): number {
   return lastExitAlertAt === null ? 0 : lastExitAlertAt + REPEAT_WINDOW_MS;
 }
 
-function getRetryTime({ failure }: AlertState): number {
-  if (failure === null) {
-    return 0;
-  }
-  const backoffMs = (failure.lastAt - failure.firstAt) * BACKOFF_RATIO;
-  return failure.lastAt + Math.min(Math.round(backoffMs), MAX_BACKOFF_MS);
-}
-
 /** The alert policy. The first matching rule decides; null means that nothing is pending. */
 export function decideAlert(
   state: AlertState,
@@ -43,7 +31,7 @@ export function decideAlert(
 ): AlertDecision | null {
   const kind = getPendingAlertKind(state);
   const windowEnd = getRepeatWindowEnd(state);
-  const retryAt = getRetryTime(state);
+  const retryAt = state.failure?.retryAt ?? 0;
 
   if (kind === null) {
     return null;

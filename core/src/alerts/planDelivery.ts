@@ -42,7 +42,12 @@ function getOutcome(
   if (!decision || !isAlertable(state, subject)) {
     return { state: settleAlert(state) };
   }
-  const alert = buildAlert(state.alertId, decision.kind, subject);
+  const alert = buildAlert(
+    state.alertId,
+    decision.kind,
+    subject,
+    conditions.now,
+  );
   const buildSuppressedEvent = (reason: AlertEvent['reason']) =>
     buildAlertEvent(alert, { delivery: 'suppressed', reason }, conditions.now);
 
