@@ -3,7 +3,7 @@ import { DEFAULT_POOL_FILTER, type PoolFilter } from '@rangebell/core';
 import { uniqBy } from 'es-toolkit';
 import { query } from 'firebase/firestore';
 import indexFile from '../../firestore.indexes.json';
-import { fetchAlertEvents } from '../../mobile/src/api/alerts';
+import { listenToLatestAlertEvents } from '../../mobile/src/api/alerts';
 import {
   countArchivedPositions,
   fetchArchivePage,
@@ -88,7 +88,7 @@ const ARCHIVE_FILTERS = [
 ].map(fieldValues => ({ fieldValues }));
 
 const QUERIES_BY_FILE: Record<string, (() => unknown)[]> = {
-  'alerts.ts': [() => fetchAlertEvents(session, null)],
+  'alerts.ts': [() => listenToLatestAlertEvents(session, observer)],
   'archivedPositions.ts': ARCHIVE_FILTERS.flatMap(filter => [
     () => fetchArchivePage(session, filter, {}),
     () => countArchivedPositions(session, filter),

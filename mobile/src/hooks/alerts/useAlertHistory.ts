@@ -1,46 +1,54 @@
 import type { AlertEvent } from '@rangebell/core';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import {
-  useInfiniteQuery,
-  useQueryClient,
-  type InfiniteData,
-} from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { ALERT_EVENTS_PAGE_SIZE, fetchAlertEvents } from '../../api/alerts';
+  ALERT_EVENTS_PAGE_SIZE,
+  fetchOlderAlertEvents,
+  listenToLatestAlertEvents,
+} from '../../api/alerts';
 import { useAccount } from '../../store/useAccount';
+import { useLiveQuery } from '../common/useLiveQuery';
 
-export const ALERT_HISTORY_QUERY_KEY = ['alertHistory'];
+export const LATEST_ALERT_EVENTS_QUERY_KEY = ['latestAlertEvents'];
 
-type AlertPages = InfiniteData<AlertEvent[]>;
-
-function flattenPages({ pages }: AlertPages) {
-  return pages.flat();
+/** Undefined when `page` is not full, and so is the last one. */
+function getNextCursor(page: AlertEvent[]) {
+  return page[ALERT_EVENTS_PAGE_SIZE - 1];
 }
 
-function keepFirstPage(data: AlertPages | undefined) {
-  return data && data.pages.length > 1
-    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
-    : undefined;
-}
-
+/** The latest page is live and cached for offline use. Older pages are fetched on demand. */
 export function useAlertHistory() {
-  const queryClient = useQueryClient();
   const { getSession } = useAccount();
-
-  // Every cached page would be persisted, and read again on the next visit.
-  useEffect(
-    () => () => {
-      queryClient.setQueryData(ALERT_HISTORY_QUERY_KEY, keepFirstPage);
-    },
-    [queryClient],
-  );
-
-  return useInfiniteQuery({
-    queryKey: ALERT_HISTORY_QUERY_KEY,
-    queryFn: async ({ pageParam }: { pageParam: AlertEvent | null }) =>
-      fetchAlertEvents(await getSession(), pageParam),
-    initialPageParam: null,
-    getNextPageParam: events => events[ALERT_EVENTS_PAGE_SIZE - 1],
-    select: flattenPages,
-    staleTime: 0,
+  const latestPage = useLiveQuery({
+    queryKey: LATEST_ALERT_EVENTS_QUERY_KEY,
+    subscribe: listenToLatestAlertEvents,
   });
+  const latestEvents = latestPage.data ?? [];
+  const firstCursor = getNextCursor(latestEvents);
+
+  const olderPages = useInfiniteQuery({
+    queryKey: ['olderAlertEvents', firstCursor?.id],
+    queryFn: async ({ pageParam }) =>
+      pageParam ? fetchOlderAlertEvents(await getSession(), pageParam) : [],
+    initialPageParam: firstCursor,
+    getNextPageParam: getNextCursor,
+    enabled: false,
+    gcTime: 0,
+    meta: { persist: false },
+  });
+
+  function loadOlderEvents() {
+    const hasOlderEvents = olderPages.data
+      ? olderPages.hasNextPage
+      : firstCursor !== undefined;
+    if (hasOlderEvents) {
+      olderPages.fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
+  return {
+    events: latestEvents.concat(...(olderPages.data?.pages ?? [])),
+    latestPage,
+    olderPages,
+    loadOlderEvents,
+  };
 }

@@ -1,7 +1,5 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useDevice, type PushMessage } from '../../device';
-import { ALERT_HISTORY_QUERY_KEY } from './useAlertHistory';
 
 const DISPLAY_DURATION_MS = 8000;
 
@@ -11,7 +9,6 @@ const MAX_VISIBLE_PUSHES = 3;
 /** The pushes that just arrived with the app open, newest first. */
 export function useForegroundPushes() {
   const { pushChannel, haptics } = useDevice();
-  const queryClient = useQueryClient();
   const [pushes, setPushes] = useState<PushMessage[]>([]);
 
   useEffect(
@@ -25,9 +22,8 @@ export function useForegroundPushes() {
           ),
         );
         haptics.trigger('warning');
-        queryClient.invalidateQueries({ queryKey: ALERT_HISTORY_QUERY_KEY });
       }),
-    [pushChannel, haptics, queryClient],
+    [pushChannel, haptics],
   );
 
   useEffect(() => {

@@ -1,16 +1,21 @@
+import type { AlertEvent } from '@rangebell/core';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildAlertEvent } from '../../../../test/fixtures/alertEvent';
 import { renderWithApp } from '../../../../test/mobile/renderWithApp';
-import { fetchAlertEvents } from '../../api/alerts';
+import { LATEST_ALERT_EVENTS_QUERY_KEY } from '../../hooks/alerts/useAlertHistory';
 import AlertHistoryScreen from './AlertHistoryScreen';
 
-jest.mock('../../api/alerts');
 jest.useFakeTimers();
 
-test('explains an empty history', async () => {
-  jest.mocked(fetchAlertEvents).mockResolvedValue([]);
+function renderHistory(events: AlertEvent[], isOnline = true) {
+  return renderWithApp(AlertHistoryScreen, {
+    queries: [[LATEST_ALERT_EVENTS_QUERY_KEY, events]],
+    isOnline,
+  });
+}
 
-  await renderWithApp(AlertHistoryScreen);
+test('explains an empty history', async () => {
+  await renderHistory([]);
 
   expect(await screen.findByText('No alerts yet')).toBeOnTheScreen();
 });
@@ -22,25 +27,29 @@ test.each([
 ] as const)(
   'explains a %s alert with reason %s',
   async (delivery, reason, expectedText) => {
-    jest
-      .mocked(fetchAlertEvents)
-      .mockResolvedValue([buildAlertEvent({ delivery, reason })]);
-
-    await renderWithApp(AlertHistoryScreen);
+    await renderHistory([buildAlertEvent({ delivery, reason })]);
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   },
 );
 
-test('a failed load can be retried', async () => {
+test('an entry opens its position', async () => {
   const event = buildAlertEvent();
-  jest
-    .mocked(fetchAlertEvents)
-    .mockRejectedValueOnce(new Error('internal'))
-    .mockResolvedValue([event]);
-  await renderWithApp(AlertHistoryScreen);
+  const { navigationRef } = await renderHistory([event]);
 
-  fireEvent.press(await screen.findByText('Retry'));
+  fireEvent.press(await screen.findByText(event.title));
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'PositionDetail',
+    params: { positionId: event.positionId },
+  });
+});
+
+test('saved entries stay visible offline', async () => {
+  const event = buildAlertEvent();
+
+  await renderHistory([event], false);
 
   expect(await screen.findByText(event.title)).toBeOnTheScreen();
+  expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
 });

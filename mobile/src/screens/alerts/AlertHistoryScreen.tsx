@@ -18,47 +18,29 @@ import type { RootStackScreenProps } from '../../navigation/types';
 type Props = RootStackScreenProps<'AlertHistory'>;
 
 export default function AlertHistoryScreen({ navigation }: Props) {
-  const history = useAlertHistory();
+  const { events, latestPage, olderPages, loadOlderEvents } = useAlertHistory();
   const contentPadding = useContentPadding();
 
   function openPosition(positionId: string) {
     navigation.navigate('PositionDetail', { positionId });
   }
 
-  function loadNextPage() {
-    if (history.hasNextPage) {
-      history.fetchNextPage({ cancelRefetch: false });
-    }
-  }
-
-  const header = (
-    <>
-      <ConnectionBanner updatedAt={history.dataUpdatedAt} />
-      {history.isRefetchError && (
-        <RetryCard
-          title="Couldn't check for new alerts"
-          message={getErrorMessage(history.error)}
-          onRetry={history.refetch}
-        />
-      )}
-    </>
-  );
-  const emptyState = history.data ? (
+  const emptyState = latestPage.data ? (
     <EmptyState
       icon={Bell}
       title="No alerts yet"
       message="When a position leaves its range or returns to it, you'll see it here."
     />
   ) : (
-    <QueryFallback query={history} subject="alerts" />
+    <QueryFallback query={latestPage} subject="alerts" />
   );
-  const footer = history.isFetchingNextPage ? (
+  const footer = olderPages.isFetching ? (
     <LoadingState label="Loading older alerts" />
-  ) : history.isFetchNextPageError ? (
+  ) : olderPages.isError ? (
     <RetryCard
       title="Couldn't load older alerts"
-      message={getErrorMessage(history.error)}
-      onRetry={loadNextPage}
+      message={getErrorMessage(olderPages.error)}
+      onRetry={loadOlderEvents}
     />
   ) : null;
 
@@ -70,16 +52,18 @@ export default function AlertHistoryScreen({ navigation }: Props) {
         onBack={navigation.goBack}
       />
       <FlashList
-        data={history.data}
+        data={events}
         keyExtractor={event => event.id}
         renderItem={({ item }) => (
           <AlertEventRow event={item} onPress={openPosition} />
         )}
         ItemSeparatorComponent={Divider}
-        ListHeaderComponent={header}
+        ListHeaderComponent={
+          <ConnectionBanner updatedAt={latestPage.dataUpdatedAt} />
+        }
         ListEmptyComponent={emptyState}
         ListFooterComponent={footer}
-        onEndReached={loadNextPage}
+        onEndReached={loadOlderEvents}
         // The default would insert new alerts above the visible area.
         maintainVisibleContentPosition={{ disabled: true }}
         indicatorStyle="white"
