@@ -58,6 +58,7 @@ test('the alert switch and folder membership are saved', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Add to folder' }).click();
   await page.getByRole('dialog').getByText('Majors').click();
+  await page.getByRole('button', { name: 'Done' }).click();
   const folderChip = page.getByRole('button', { name: 'Remove from Majors' });
   await folderChip.click();
   await expect(folderChip).toBeHidden();

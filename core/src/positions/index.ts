@@ -3,6 +3,7 @@ export * from './freshness';
 export * from './getPositionPage';
 export * from './getPositionTotals';
 export * from './getTokenBalances';
+export * from './hasObservedStatusChange';
 export * from './isHiddenPosition';
 export * from './searchPositions';
 export * from './sortPositions';

@@ -1,6 +1,7 @@
 import {
   describeEdgeDistance,
   formatTime,
+  hasObservedStatusChange,
   type Position,
   type RangeView,
 } from '@rangebell/core';
@@ -15,11 +16,7 @@ function describeStatus({ position, view, now }: Props): string {
       ? 'In range at any price'
       : describeEdgeDistance(view);
   }
-  // The exit time is unknown for a position that was already out when first seen.
-  const since =
-    position.statusChangedAt === position.firstSeenAt
-      ? 'since before'
-      : 'since';
+  const since = hasObservedStatusChange(position) ? 'since' : 'since before';
   return `${describeEdgeDistance(view)} your range ${since} ${formatTime(position.statusChangedAt, now)}`;
 }
 

@@ -2,6 +2,7 @@ import {
   describeEdgeDistance,
   formatDuration,
   getRangeView,
+  hasObservedStatusChange,
   hasStaleFigures,
   MINUTE_MS,
   type Position,
@@ -30,10 +31,9 @@ function describeDistance(
   const distance = position.priceReliable
     ? describeEdgeDistance(view)
     : view.side;
-  // The exit time is unknown for a position that was already out when first seen.
-  return position.statusChangedAt === position.firstSeenAt
-    ? distance
-    : `${distance} for ${duration}`;
+  return hasObservedStatusChange(position)
+    ? `${distance} for ${duration}`
+    : distance;
 }
 
 export default function PositionRowRange({ position, now }: Props) {
