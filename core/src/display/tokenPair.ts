@@ -24,7 +24,7 @@ const QUOTE_PRIORITY: Record<TokenKind, number> = {
   other: 0,
 };
 
-export function getPoolTokens(pool: PoolTokens): [Token, Token] {
+function getPoolTokens(pool: PoolTokens): [Token, Token] {
   return [
     {
       address: pool.token0Address,

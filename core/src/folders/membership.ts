@@ -16,7 +16,7 @@ export const FOLDER_RULE_FIELDS = {
   by_wallet: 'walletId',
 } as const;
 
-export function matchesFolderRule(
+function matchesFolderRule(
   { kind, ruleValue }: FolderRule,
   position: Position,
 ): boolean {
