@@ -14,8 +14,6 @@ jest.mock('firebase/firestore', () => ({
   getDocFromServer: jest.fn(mockPendingRequest),
   getDocsFromServer: jest.fn(mockPendingRequest),
   getCountFromServer: jest.fn(mockPendingRequest),
-  enableNetwork: jest.fn(async () => {}),
-  disableNetwork: jest.fn(async () => {}),
   setDoc: jest.fn(async () => {}),
   updateDoc: jest.fn(async () => {}),
   deleteDoc: jest.fn(async () => {}),

@@ -4,7 +4,6 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import PushBannerOverlay from '../components/alerts/PushBannerOverlay';
 import { useDeviceRegistration } from '../hooks/account/useDeviceRegistration';
-import { useFirestoreNetwork } from '../hooks/account/useFirestoreNetwork';
 import { useTimeZoneSync } from '../hooks/account/useTimeZoneSync';
 import { WALLETS_QUERY_KEY } from '../hooks/wallets/useWallets';
 import { useWidgetSync } from '../hooks/widget/useWidgetSync';
@@ -39,7 +38,6 @@ export default function SignedInApp({ isNewAccount }: Props) {
 
 /** A separate component, so that these subscriptions never re-render the navigator. */
 function BackgroundEffects({ isNewAccount }: Props) {
-  useFirestoreNetwork();
   useDeviceRegistration();
   useTimeZoneSync();
   useWidgetSync();
