@@ -14,8 +14,8 @@ import type { Registry } from './registries';
 
 const MAX_GAUGE_LIST_AGE_MS = HOUR_MS;
 const CHECK_PERIOD_MS = 5 * MINUTE_MS;
-/** Wallet and gauge pairs that one check sweeps: two eth_calls. */
-const MAX_SWEEP_PAIR_COUNT = 4000;
+/** Wallet and gauge pairs that one check sweeps: five eth_calls. */
+const MAX_SWEEP_PAIR_COUNT = 12_000;
 
 function getStakingAddress(item: { stakingAddress: Address | null }) {
   return item.stakingAddress;

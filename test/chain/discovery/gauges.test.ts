@@ -10,7 +10,7 @@ import {
 } from './readerFixture';
 
 /** With this many wallets and gauges, the rotating sweep needs three checks. */
-const OTHER_WALLETS = range(99).map(index => ({
+const OTHER_WALLETS = range(299).map(index => ({
   owner: deriveAddress(`other ${index}`),
   knownPositions: [],
 }));
