@@ -11,10 +11,10 @@ export function defineRefreshPools(getContext: GetContext) {
   const schedule = `*/${POOL_REFRESH_PERIOD_MINUTES} * * * *`;
   return onSchedule({ schedule, maxInstances: 1 }, async () => {
     const { taskQueue, getNow } = getContext();
-    const enqueuedAt = getNow();
+    const scheduledAt = getNow();
     await Promise.all(
       NETWORK_IDS.map(network =>
-        taskQueue.enqueue(refreshNetworkPoolsTask, { network, enqueuedAt }),
+        taskQueue.enqueue(refreshNetworkPoolsTask, { network, scheduledAt }),
       ),
     );
   });

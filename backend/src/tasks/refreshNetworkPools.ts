@@ -1,7 +1,8 @@
 import { MINUTE_MS, NETWORK_IDS, networkIdSchema } from '@rangebell/core';
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 import { z } from 'zod';
 import type { GetContext } from '../context';
+import { dropOlderThan } from '../services/checks/periods';
 import { refreshNetworkPools } from '../services/pools/refreshNetworkPools';
 import { defineTask, type Task } from '../taskQueue';
 
@@ -9,7 +10,7 @@ export const POOL_REFRESH_PERIOD_MINUTES = 15;
 
 const payloadSchema = z.object({
   network: networkIdSchema,
-  enqueuedAt: z.number(),
+  scheduledAt: z.number(),
 });
 
 export const refreshNetworkPoolsTask: Task<z.output<typeof payloadSchema>> = {
@@ -23,15 +24,15 @@ export const refreshNetworkPoolsTask: Task<z.output<typeof payloadSchema>> = {
     // The next scheduled run resumes from the stored cursors.
     retryConfig: { maxAttempts: 1 },
   },
-  async run(context, { network, enqueuedAt }) {
-    const startedAt = context.getNow();
-    if (startedAt - enqueuedAt > POOL_REFRESH_PERIOD_MINUTES * MINUTE_MS) {
-      return;
-    }
-    const counts = await refreshNetworkPools(context, network);
-    const durationMs = context.getNow() - startedAt;
-    logger.info('Pools refreshed', { network, ...counts, durationMs });
-  },
+  run: dropOlderThan(
+    POOL_REFRESH_PERIOD_MINUTES * MINUTE_MS,
+    async (context, { network }) => {
+      const startedAt = context.getNow();
+      const counts = await refreshNetworkPools(context, network);
+      const durationMs = context.getNow() - startedAt;
+      logger.info('Pools refreshed', { network, ...counts, durationMs });
+    },
+  ),
 };
 
 export function defineRefreshNetworkPools(getContext: GetContext) {

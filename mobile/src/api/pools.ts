@@ -24,7 +24,7 @@ export const POOL_PAGE_SIZE = 50;
 type Connection = Pick<Session, 'firestore'>;
 
 /** Each combination of these filters and sort fields has an index in firestore.indexes.json. */
-export function buildPoolQuery({ firestore }: Connection, filter: PoolFilter) {
+function buildPoolQuery({ firestore }: Connection, filter: PoolFilter) {
   const { searchKey, network, dex, includeSmallPools } = filter;
   const conditions = compact([
     searchKey !== '' && where('searchKeys', 'array-contains', searchKey),

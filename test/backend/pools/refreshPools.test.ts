@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, NETWORK_IDS } from '@rangebell/core';
+import { logger } from 'firebase-functions/logger';
 import { defineRefreshPools } from '../../../backend/src/jobs/refreshPools';
 import { getTokenPrices } from '../../../backend/src/services/pools/getTokenPrices';
 import { refreshNetworkPools } from '../../../backend/src/services/pools/refreshNetworkPools';
@@ -15,6 +16,8 @@ const PERIOD_MS = 15 * MINUTE_MS;
 const pool = buildPoolSnapshot();
 
 let context: TestContext;
+
+jest.spyOn(logger, 'warn').mockImplementation();
 
 beforeEach(() => {
   context = createTestContext();

@@ -7,6 +7,7 @@ import {
 } from '@rangebell/core';
 import { range, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
+import { logger } from 'firebase-functions/logger';
 import { savePoolRefreshState } from '../../../backend/src/db/poolRefreshStates';
 import { refreshNetworkPools } from '../../../backend/src/services/pools/refreshNetworkPools';
 import { buildPool, NOW } from '../../fixtures';
@@ -18,6 +19,8 @@ const PERIOD_MS = 15 * MINUTE_MS;
 const pool = buildPoolSnapshot();
 
 let context: TestContext;
+
+jest.spyOn(logger, 'warn').mockImplementation();
 
 beforeEach(() => {
   context = createTestContext();
@@ -192,13 +195,11 @@ describe('the working state', () => {
       storedFigures: buildPool(),
       ledger: {
         cursorBlock: 1,
-        buckets: volumes
-          .splice(0, 25)
-          .map((volume, hour) => ({
-            hourStart: NOW + hour * HOUR_MS,
-            volumeUsd: volume / Math.PI,
-            feesUsd: volume / Math.E,
-          })),
+        buckets: volumes.splice(0, 25).map((volume, hour) => ({
+          hourStart: NOW + hour * HOUR_MS,
+          volumeUsd: volume / Math.PI,
+          feesUsd: volume / Math.E,
+        })),
       },
     }));
 

@@ -13,7 +13,7 @@ import {
   type ValuedPool,
 } from '@rangebell/core';
 import { keyBy, uniq } from 'es-toolkit';
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 import type { BackendContext } from '../../context';
 import type { RefreshRun } from './startRefreshRun';
 

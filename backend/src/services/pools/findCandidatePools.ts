@@ -1,6 +1,6 @@
 import { MINUTE_MS, type PoolRef } from '@rangebell/core';
 import { uniqBy } from 'es-toolkit';
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 import type { BackendContext } from '../../context';
 import type { RefreshRun } from './startRefreshRun';
 

@@ -5,7 +5,7 @@ import {
   type NetworkId,
   type PoolReader,
 } from '@rangebell/core';
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 import type { BackendContext } from '../../context';
 import {
   getPoolRefreshState,
