@@ -1,7 +1,10 @@
-/** Runs a command's main function and reports a failure as one line. */
+/** Runs a command's main function, then exits. A failure is reported by its message alone. */
 export function runCommand(main: () => Promise<void>): void {
-  main().catch((error: Error) => {
-    console.error(error.message);
-    process.exit(1);
-  });
+  main().then(
+    () => process.exit(),
+    (error: Error) => {
+      console.error(error.message);
+      process.exit(1);
+    },
+  );
 }

@@ -3,7 +3,6 @@ import { randomInt, sample } from 'es-toolkit';
 import { DEMO_POOLS } from '../chains';
 import { connectDemoChain, LOCAL_NETWORKS } from './demoChains';
 import { JOB_INTERVALS_MS, JOB_NAMES, runJob } from './jobs';
-import type { Teardown } from './teardown';
 
 const SWAP_INTERVAL_MS = 10 * SECOND_MS;
 const MAX_SWAP_TICKS = 4;
@@ -17,14 +16,12 @@ async function swapInRandomPool(): Promise<void> {
   }
 }
 
-export function startSchedules(teardown: Teardown): void {
-  function scheduleAction(action: () => Promise<void>, intervalMs: number) {
-    const timer = setInterval(() => action().catch(console.error), intervalMs);
-    teardown.add(() => clearInterval(timer));
-  }
-
+export function startSchedules(): void {
   for (const name of JOB_NAMES) {
-    scheduleAction(() => runJob(name), JOB_INTERVALS_MS[name]);
+    setInterval(
+      () => runJob(name).catch(console.error),
+      JOB_INTERVALS_MS[name],
+    );
   }
-  scheduleAction(swapInRandomPool, SWAP_INTERVAL_MS);
+  setInterval(() => swapInRandomPool().catch(console.error), SWAP_INTERVAL_MS);
 }
