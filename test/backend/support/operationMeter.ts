@@ -1,5 +1,4 @@
 import { InterceptingCall, type Interceptor } from '@grpc/grpc-js';
-import type { Firestore } from 'firebase-admin/firestore';
 
 const INDEX_ENTRIES_PER_READ = 1000;
 

@@ -13,7 +13,7 @@ import { enqueueOutstandingScan, isScanOutstanding } from '../sync/enqueueScan';
 import { logSession } from '../sync/logSession';
 import {
   createSyncSession,
-  takeRecords,
+  unwrapRecords,
   type SyncOptions,
   type SyncSession,
 } from '../sync/syncSession';
@@ -97,7 +97,7 @@ export async function checkShard(
   const schedules: CheckSchedule[] = isThrottledCheckDue(shard.scheduledAt)
     ? ['regular', 'throttled']
     : ['regular'];
-  const records = takeRecords(
+  const records = unwrapRecords(
     session,
     await listRecordsInKeyRange(context.db, schedules, getShardKeyRange(shard)),
   );

@@ -17,7 +17,7 @@ import { logSession } from '../sync/logSession';
 import {
   createReadOptions,
   createSyncSession,
-  takeRecords,
+  unwrapRecords,
   type SyncOptions,
   type SyncSession,
 } from '../sync/syncSession';
@@ -44,7 +44,7 @@ async function listRecordsOfOwners(
     session.context.db,
     owners.map(getShardKey),
   );
-  return takeRecords(session, list);
+  return unwrapRecords(session, list);
 }
 
 async function watchNetwork(

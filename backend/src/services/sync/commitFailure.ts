@@ -3,17 +3,17 @@ import {
   type NetworkId,
   type NetworkScan,
 } from '@rangebell/core';
-import type { BackendContext } from '../../context';
 import {
   getNetworkWatch,
   updateNetworkWatch,
   type WatchRecord,
 } from '../../db/watchRecords';
-import { runWalletTransaction, saveRecord } from './walletTransaction';
+import { runSerialTransaction, type SyncSession } from './syncSession';
+import { saveRecord } from './walletTransaction';
 
 /** Shows a failed read on the wallet. Its positions stay as they are. */
 export async function commitFailure(
-  context: BackendContext,
+  session: SyncSession,
   record: WatchRecord,
   network: NetworkId,
   error: unknown,
@@ -26,7 +26,7 @@ export async function commitFailure(
   if (watchBeforeRead.scan?.state === state) {
     return;
   }
-  await runWalletTransaction(context, record, locked => {
+  await runSerialTransaction(session, record, locked => {
     const { blockNumber, entries } = getNetworkWatch(locked.record, network);
     const hasNewerCommit = blockNumber > watchBeforeRead.blockNumber;
     if (!hasNewerCommit) {

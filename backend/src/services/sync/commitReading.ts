@@ -12,12 +12,8 @@ import { applyPlan } from './applyPlan';
 import { diffPositions, type PositionDiff } from './diffPositions';
 import { planCommit } from './planCommit';
 import { readStoredPositions } from './readStoredPositions';
-import type { SyncSession } from './syncSession';
-import {
-  runWalletTransaction,
-  saveRecord,
-  type WalletTransaction,
-} from './walletTransaction';
+import { runSerialTransaction, type SyncSession } from './syncSession';
+import { saveRecord, type WalletTransaction } from './walletTransaction';
 
 type Commit = {
   session: SyncSession;
@@ -122,7 +118,7 @@ export async function commitReading(
   let record = initialRecord;
   let isDone = isStillEmpty(getNetworkWatch(record, network), reading);
   while (!isDone) {
-    const result = await runWalletTransaction(session.context, record, locked =>
+    const result = await runSerialTransaction(session, record, locked =>
       commitNextBatch(locked, commit),
     );
     if (!result) {

@@ -14,7 +14,7 @@ import { enqueueScan, isScanOutstanding } from './enqueueScan';
 import { listFailedNetworks, logSession } from './logSession';
 import {
   createSyncSession,
-  takeRecords,
+  unwrapRecords,
   type SyncSession,
 } from './syncSession';
 import { deliverSessionAlerts, isLargeWallet, syncWallet } from './syncWallet';
@@ -84,7 +84,7 @@ export async function refreshWallets(
   });
   const limit = pLimit(MAX_CONCURRENT_WALLETS);
   await Promise.all(
-    takeRecords(session, list).map(record =>
+    unwrapRecords(session, list).map(record =>
       limit(() => refreshWallet(session, record)),
     ),
   );

@@ -41,5 +41,9 @@ export async function scanWallet(
   if (!isLargeWallet(record) && syncedRecords.some(isLargeWallet)) {
     await applyWorkBudget(context, record.userId);
   }
+  session.stats.positionCount = Math.max(
+    0,
+    ...syncedRecords.map(synced => synced.positionCount),
+  );
   logSession(session, 'scanWallet');
 }

@@ -12,6 +12,10 @@ import type { WalletKey } from '../../db/wallets';
 import type { WatchRecordList } from '../../db/watchRecordQueries';
 import type { WatchRecord } from '../../db/watchRecords';
 import { getTokenPrices } from '../pools/getTokenPrices';
+import {
+  runWalletTransaction,
+  type WalletTransaction,
+} from './walletTransaction';
 
 export type SyncOptions = {
   /** The timeout of each chain read. */
@@ -30,7 +34,6 @@ export type SyncSession = SyncOptions & {
   context: BackendContext;
   startedAt: number;
   loadFigureInputs: (network: NetworkId) => Promise<FigureInputs>;
-  /** A wallet's networks share one watch record, so parallel commits would abort each other. */
   getCommitLock: (wallet: WalletKey) => Limit;
   /** The users to whose outbox a commit has appended. */
   userIdsToAlert: Set<string>;
@@ -74,8 +77,18 @@ export function createSyncSession(
   };
 }
 
+/** One at a time per wallet: its networks share a watch record, so parallel commits would abort each other. */
+export function runSerialTransaction<Result>(
+  session: SyncSession,
+  wallet: WalletKey,
+  update: (locked: WalletTransaction) => Result | Promise<Result>,
+): Promise<Result | null> {
+  const withLock = session.getCommitLock(wallet);
+  return withLock(() => runWalletTransaction(session.context, wallet, update));
+}
+
 /** Returns the records of a query result and adds it to the session's stats. */
-export function takeRecords(
+export function unwrapRecords(
   { stats }: SyncSession,
   { records, errors }: WatchRecordList,
 ): WatchRecord[] {

@@ -18,21 +18,14 @@ async function readAndCommit(
   record: WatchRecord,
   network: NetworkId,
 ): Promise<WatchRecord> {
-  const { context } = session;
-  const withCommitLock = session.getCommitLock(record);
-  const reading = await context.chainReader
-    .readWallet(
-      network,
-      toWalletQuery(record, network),
-      createReadOptions(session),
-    )
+  const query = toWalletQuery(record, network);
+  const reading = await session.context.chainReader
+    .readWallet(network, query, createReadOptions(session))
     .catch(async error => {
-      await withCommitLock(() =>
-        commitFailure(context, record, network, error),
-      );
+      await commitFailure(session, record, network, error);
       throw error;
     });
-  return withCommitLock(() => commitReading(session, record, network, reading));
+  return commitReading(session, record, network, reading);
 }
 
 /**
