@@ -24,6 +24,7 @@ export default function PoolIdentity({ pool, titleVariant }: Props) {
             variant={titleVariant}
             weight="semibold"
             numberOfLines={1}
+            ellipsizeMode="middle"
             style={styles.pairName}
           >
             {getPairName(pool)}
