@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit';
+import { difference, range } from 'es-toolkit';
 import { USER_ID } from '../fixtures';
 import { readSourceFiles } from './readSourceFiles';
 import {
@@ -126,6 +126,26 @@ test('a pool query cannot exceed 100 documents', async () => {
   expect(
     await isAllowed(getClient('owner').collection('pools').limit(101).get()),
   ).toBe(false);
+});
+
+test('the tombstone lookup does not limit a batch to 20 writes', async () => {
+  const client = getClient('owner');
+  const batch = client.batch();
+  for (const order of range(50)) {
+    const item = {
+      folderId: 'folder-1',
+      positionId: `position-${order}`,
+      order,
+    };
+    batch.set(
+      client.doc(
+        `${USER_PATH}/folderItems/${item.folderId}_${item.positionId}`,
+      ),
+      item,
+    );
+  }
+
+  expect(await isAllowed(batch.commit())).toBe(true);
 });
 
 describe('a deleted account', () => {

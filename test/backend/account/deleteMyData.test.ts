@@ -35,7 +35,7 @@ beforeEach(async () => {
 
 const deleteMyData = () => callFunction(context, 'deleteMyData');
 
-/** Searches the whole database for documents whose path or fields name the user or their wallet. */
+/** Searches the whole database for documents whose path or unpacked fields name the user or their wallet. */
 async function listUserDocumentPaths(
   parent: Firestore | DocumentReference = context.db,
 ): Promise<string[]> {

@@ -1,7 +1,6 @@
 import { DAY_MS, getPositionLink, MINUTE_MS } from '@rangebell/core';
 import { range } from 'es-toolkit';
 import { getPositionsCollection } from '../../../backend/src/db/positions';
-import { reviewHeldAlerts } from '../../../backend/src/services/alerts/reviewHeldAlerts';
 import { startCheckPass } from '../../../backend/src/services/checks/startPass';
 import { copyNearEdgePercent } from '../../../backend/src/services/wallets/copyNearEdgePercent';
 import { NOW, USER_ID, WETH_USDC_TICKS } from '../../fixtures';
@@ -21,6 +20,7 @@ import {
   QUIET_HOURS,
   RETURN_TITLE,
   updateUser,
+  updateUserWithTrigger,
 } from './support';
 
 let context: TestContext;
@@ -93,8 +93,17 @@ test('turning quiet hours off sends the alerts that they held', async () => {
   await updateUser(context, QUIET_HOURS);
   await checkAfterMinutes(context, 0, OUT_OF_RANGE_TICK);
 
-  await updateUser(context, { quietStart: null, quietEnd: null });
-  await reviewHeldAlerts(context, USER_ID);
+  await updateUserWithTrigger(context, { quietStart: null, quietEnd: null });
+
+  expect(listPushTitles(context)).toEqual([EXIT_TITLE]);
+});
+
+test('shortening quiet hours sends a held alert at their new end', async () => {
+  await updateUser(context, QUIET_HOURS);
+  await checkAfterMinutes(context, 0, OUT_OF_RANGE_TICK);
+  await updateUserWithTrigger(context, { quietEnd: '23:15' });
+
+  await checkAfterMinutes(context, 10);
 
   expect(listPushTitles(context)).toEqual([EXIT_TITLE]);
 });

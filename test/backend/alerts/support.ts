@@ -5,6 +5,7 @@ import { appendZoneChanges } from '../../../backend/src/db/outboxes';
 import { getPositionsCollection } from '../../../backend/src/db/positions';
 import { getUserRef } from '../../../backend/src/db/users';
 import { getWalletRef } from '../../../backend/src/db/wallets';
+import { defineOnAlertSettingsChanged } from '../../../backend/src/handlers/onAlertSettingsChanged';
 import { buildPosition, buildWallet, USER_ID } from '../../fixtures';
 import {
   IN_RANGE_TICK,
@@ -29,20 +30,33 @@ export async function updateUser({ db }: TestContext, changes: Partial<User>) {
   await getUserRef(db, USER_ID).update(changes);
 }
 
+export async function updateUserWithTrigger(
+  context: TestContext,
+  changes: Partial<User>,
+) {
+  const trigger = defineOnAlertSettingsChanged(() => context);
+  const userRef = context.db.doc(`users/${USER_ID}`);
+  const before = await userRef.get();
+  await updateUser(context, changes);
+  const event = {
+    params: { userId: USER_ID },
+    data: { before, after: await userRef.get() },
+  };
+  await trigger.run(event as Parameters<typeof trigger.run>[0]);
+}
+
 export async function saveDevice(
   { db, getNow }: TestContext,
   id: string,
   pushToken: string | null,
 ) {
-  await getDevicesCollection(db, USER_ID)
-    .doc(id)
-    .set({
-      id,
-      userId: USER_ID,
-      pushToken,
-      platform: 'ios',
-      lastSeen: getNow(),
-    });
+  await getDevicesCollection(db, USER_ID).doc(id).set({
+    id,
+    userId: USER_ID,
+    pushToken,
+    platform: 'ios',
+    lastSeen: getNow(),
+  });
 }
 
 /** Oldest first. */

@@ -1,5 +1,10 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { buildUser } from '../../../../test/fixtures';
 import { createTestDevice } from '../../../../test/mobile/createTestDevice';
 import { renderWithApp } from '../../../../test/mobile/renderWithApp';
@@ -16,7 +21,7 @@ jest.mock('../../api/user', () => ({
 beforeEach(() => jest.clearAllMocks());
 
 async function press(text: string) {
-  fireEvent.press(await screen.findByText(text));
+  await fireEventAsync.press(await screen.findByText(text));
 }
 
 describe('with notifications denied', () => {
@@ -54,7 +59,11 @@ describe('with notifications denied', () => {
 test('a change made offline is refused inline', async () => {
   await renderWithApp(SettingsScreen, { isOnline: false });
 
-  fireEvent(screen.getByLabelText('Range alerts'), 'valueChange', false);
+  await fireEventAsync(
+    screen.getByLabelText('Range alerts'),
+    'valueChange',
+    false,
+  );
 
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   expect(updateUser).not.toHaveBeenCalled();
@@ -108,7 +117,7 @@ describe('Delete my data', () => {
     const { device } = await renderWithApp(SettingsScreen);
     device.confirmAction.mockResolvedValue(false);
 
-    await act(async () => fireEvent.press(screen.getByText('Delete my data')));
+    await press('Delete my data');
 
     expect(device.confirmAction).toHaveBeenCalled();
     expect(callFunction).not.toHaveBeenCalled();
