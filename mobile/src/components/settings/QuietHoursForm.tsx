@@ -23,7 +23,7 @@ export default function QuietHoursForm({ user }: Props) {
 
   return (
     <>
-      <AppText variant="caption" color="textSecondary">
+      <AppText variant="tab" color="textSecondary">
         Alerts wait until quiet hours end, then arrive if they are still true.
         Times follow your phone's time zone.
       </AppText>
