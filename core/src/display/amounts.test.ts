@@ -32,6 +32,7 @@ test.each([
   [0, '$0'],
   [0.004, '<$0.01'],
   [184_320.554, '$184,320.55'],
+  [912_345_678.9, '$912,345,679'],
   [1.5e12, '$1.50T'],
 ])('formatUsd(%p) is %p', (value, expected) => {
   expect(formatUsd(value)).toBe(expected);

@@ -15,8 +15,8 @@ export function formatUsd(value: number | null): string {
   if (value >= 1e9) {
     return `$${formatCompact(value, 2)}`;
   }
-  if (value === 0) {
-    return '$0';
+  if (value >= 1e6 || value === 0) {
+    return `$${formatInteger(value)}`;
   }
   return value < 0.01 ? '<$0.01' : `$${formatDecimal(value, 2)}`;
 }

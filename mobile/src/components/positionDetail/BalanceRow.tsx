@@ -9,6 +9,8 @@ type Props = {
   uncollected: string;
 };
 
+const UNCOLLECTED_COLUMN_WIDTH = 108;
+
 const TEXT_PROPS = {
   heading: { variant: 'caption', color: 'textSecondary' },
   token: { variant: 'tab', color: 'textPrimary' },
@@ -30,24 +32,32 @@ export default function BalanceRow({
       <AppText {...textProps} style={styles.label}>
         {label}
       </AppText>
-      <AppText {...textProps} align="right">
-        {amount}
-      </AppText>
-      <AppText
-        {...textProps}
-        align="right"
-        color={kind === 'total' ? 'accent' : textProps.color}
-        style={styles.uncollected}
-      >
-        {uncollected}
-      </AppText>
+      <View style={styles.figures}>
+        <AppText {...textProps} align="right">
+          {amount}
+        </AppText>
+        <AppText
+          {...textProps}
+          align="right"
+          color={kind === 'total' ? 'accent' : textProps.color}
+          style={styles.uncollected}
+        >
+          {uncollected}
+        </AppText>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  // Only the label wraps, so no digit is ever cut off.
-  label: { flex: 1, minWidth: 0 },
-  uncollected: { minWidth: '35%' },
+  // The figures move below a label that leaves them no room, so no digit is cut off.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  label: { flexGrow: 1, maxWidth: '100%' },
+  figures: { flexDirection: 'row', gap: spacing.md },
+  uncollected: { minWidth: UNCOLLECTED_COLUMN_WIDTH },
 });

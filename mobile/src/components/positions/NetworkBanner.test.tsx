@@ -7,8 +7,13 @@ import {
 import { act, screen } from '@testing-library/react-native';
 import { buildWallet, NOW } from '../../../../test/fixtures';
 import { renderWithApp } from '../../../../test/mobile/renderWithApp';
+import { listenToActivePositions } from '../../api/positions';
 import { NETWORK_CHECKS_QUERY_KEY } from '../../hooks/positions/useNetworkChecks';
 import NetworkBanner from './NetworkBanner';
+
+jest.mock('../../api/positions', () => ({
+  listenToActivePositions: jest.fn(() => jest.fn()),
+}));
 
 /** Caches checks that were read at readAt, when those of overdueNetworks were an hour old. */
 async function renderBanner(
@@ -52,6 +57,13 @@ test('reports a stopped worker without listing every network', async () => {
 test('does not mistake an old cache for an outage', async () => {
   await renderBanner([], NOW - 24 * HOUR_MS);
   expect(screen.queryByText(/Can't reach/)).not.toBeOnTheScreen();
+});
+
+test('warns when the positions listener fails', async () => {
+  await renderWithApp(<NetworkBanner />, { wallets: [buildWallet()] });
+  const observer = jest.mocked(listenToActivePositions).mock.lastCall?.[1];
+  await act(async () => observer?.error(new Error('unavailable')));
+  expect(screen.getByText(/^Live updates stopped/)).toBeOnTheScreen();
 });
 
 test('warns of missing positions after an incomplete scan', async () => {

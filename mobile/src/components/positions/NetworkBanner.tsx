@@ -14,10 +14,10 @@ import Banner from '../common/Banner';
 
 function describeOutage(networks: NetworkId[]): string {
   if (networks.length === NETWORK_IDS.length) {
-    return "Can't reach any network. Statuses may be old and alerts late.";
+    return "Can't reach any network. Statuses may be old, and alerts may arrive late.";
   }
   const names = networks.map(network => NETWORKS[network].name).join(', ');
-  return `Can't reach ${names}. Statuses there may be old and alerts late.`;
+  return `Can't reach ${names}. Statuses there may be old, and alerts may arrive late.`;
 }
 
 /** Warns when statuses may be old or positions missing although the phone is online. */

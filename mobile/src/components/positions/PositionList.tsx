@@ -33,6 +33,9 @@ type Props = {
   isSearching: boolean;
 };
 
+/** About two rows. Every row within it re-renders on a folder switch or keystroke. */
+const DRAW_DISTANCE = 200;
+
 const HIDDEN_NOTE =
   "These tokens are named like web addresses, a common scam. Don't visit them. Hidden positions never send alerts.";
 
@@ -135,6 +138,7 @@ function PositionList({ folder, searchQuery, isSearching }: Props) {
         }
         // Anchoring would follow a row that the sort moves, and scroll a new exit out of view.
         maintainVisibleContentPosition={{ disabled: true }}
+        drawDistance={DRAW_DISTANCE}
         contentContainerStyle={contentPadding}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

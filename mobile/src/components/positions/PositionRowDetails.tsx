@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.xs,
+    columnGap: spacing.sm,
     rowGap: spacing.xxs,
   },
   wallet: {

@@ -9,12 +9,18 @@ import {
   type RangeView,
 } from '@rangebell/core';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
 import AppText from '../common/AppText';
 import { getEdgeDistanceColor } from './getEdgeDistanceColor';
 import RangeBar from './RangeBar';
 
 type Props = { position: Position; now: number };
+
+const LABEL_PROPS = {
+  variant: 'micro',
+  maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
+} as const;
+const NO_BREAK_SPACE = '\u00a0';
 
 function describeDistance(
   position: Position,
@@ -32,7 +38,7 @@ function describeDistance(
     ? describeEdgeDistance(view)
     : view.side;
   return hasObservedStatusChange(position)
-    ? `${distance} for ${duration}`
+    ? `${distance} for ${duration.replace(' ', NO_BREAK_SPACE)}`
     : distance;
 }
 
@@ -43,20 +49,20 @@ export default function PositionRowRange({ position, now }: Props) {
     <View>
       <RangeBar view={view} isDimmed={hasStaleFigures(position, now)} />
       <View style={styles.labels}>
-        <AppText variant="micro" color="textSecondary" style={styles.bound}>
+        <AppText {...LABEL_PROPS} color="textSecondary" style={styles.bound}>
           {view.isFullRange ? 'Full range' : `Min ${view.min}`}
         </AppText>
-        <AppText variant="micro" align="center" style={styles.price}>
+        <AppText {...LABEL_PROPS} align="center" style={styles.price}>
           {position.priceReliable ? view.price : 'Price unreliable'}
           {distance !== null && (
             <AppText
-              variant="micro"
+              {...LABEL_PROPS}
               color={getEdgeDistanceColor(view)}
             >{` · ${distance}`}</AppText>
           )}
         </AppText>
         <AppText
-          variant="micro"
+          {...LABEL_PROPS}
           color="textSecondary"
           align="right"
           style={styles.bound}
@@ -70,6 +76,6 @@ export default function PositionRowRange({ position, now }: Props) {
 
 const styles = StyleSheet.create({
   labels: { flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xxs },
-  bound: { minWidth: '19%', maxWidth: '32%', flexShrink: 0 },
+  bound: { minWidth: '19%', maxWidth: '36%', flexShrink: 0 },
   price: { flex: 1 },
 });
