@@ -4,7 +4,7 @@ import { createConverter } from './converter';
 
 const userConverter = createConverter(userSchema);
 
-export function getUsersCollection(db: Firestore) {
+function getUsersCollection(db: Firestore) {
   return db.collection('users').withConverter(userConverter);
 }
 

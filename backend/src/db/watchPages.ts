@@ -7,7 +7,7 @@ import type { WalletKey } from './wallets';
 const PAGE_SIZE_BYTES = 1_000_000;
 
 /** A watch record holds page 0 itself, so that a typical wallet costs one read. */
-export type PageHeader = { firstPage: Buffer; pageCount: number };
+type PageHeader = { firstPage: Buffer; pageCount: number };
 
 /** `users/{userId}/watchPages/{address}-{index}`. Server only. */
 function getPageRef(db: Firestore, key: WalletKey, index: number) {

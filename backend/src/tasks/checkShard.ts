@@ -10,7 +10,8 @@ export const checkShardTask: Task<Shard> = {
   options: {
     maxInstances: 50,
     concurrency: 1,
-    memory: '512MiB',
+    // A typical shard needs a quarter of this. The rest is for one with a very large wallet.
+    memory: '1GiB',
     timeoutSeconds: 300,
     rateLimits: { maxConcurrentDispatches: 50 },
     retryConfig: { maxAttempts: 3, minBackoffSeconds: 10 },

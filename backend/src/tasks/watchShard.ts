@@ -10,7 +10,7 @@ export const watchShardTask: Task<Shard> = {
   options: {
     maxInstances: 50,
     concurrency: 1,
-    memory: '512MiB',
+    memory: '1GiB',
     timeoutSeconds: 90,
     rateLimits: { maxConcurrentDispatches: 50 },
     retryConfig: { maxAttempts: 2, minBackoffSeconds: 5 },

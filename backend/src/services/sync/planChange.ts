@@ -28,7 +28,7 @@ export type PositionRemoval = {
   transferredPosition?: StoredPosition;
 };
 
-export type PositionChange = PositionWrite | PositionRemoval;
+type PositionChange = PositionWrite | PositionRemoval;
 
 function getPreviousZone(
   { previous, current, reading }: ReadDiff,
