@@ -38,9 +38,11 @@ export async function createOnboardedPhone(cachedData: CachedData) {
     storage,
   ).signIn();
   await saveAccount(storage, { userId, deviceId: 'device-1' });
+  const persistOptions = createPersistOptions(storage, userId, () => true);
   await persistQueryClientSave({
     queryClient: createSeededQueryClient(cachedData),
-    ...createPersistOptions(storage, userId, () => true),
+    ...persistOptions,
   });
+  persistOptions.persister.persistClient.flush();
   return phone;
 }

@@ -1,11 +1,15 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type Query } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
+import { debounce } from 'es-toolkit';
 import type { KeyValueStorage } from '../device';
 import { STORAGE_KEYS } from './storage';
 
 /** Increment when the shape of any persisted query changes. Other versions are discarded. */
 const CACHE_FORMAT_VERSION = 1;
+
+/** Serializing a large cache blocks rendering, so it waits until the updates have been drawn. */
+const SAVE_DELAY_MS = 500;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -48,7 +52,10 @@ export function createPersistOptions(
     },
   });
   return {
-    persister,
+    persister: {
+      ...persister,
+      persistClient: debounce(persister.persistClient, SAVE_DELAY_MS),
+    },
     buster: `${CACHE_FORMAT_VERSION}:${userId}`,
     maxAge: Infinity,
     dehydrateOptions: { shouldDehydrateQuery },
