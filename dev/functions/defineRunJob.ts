@@ -2,7 +2,7 @@ import { onRequest } from 'firebase-functions/https';
 import { z } from 'zod';
 import type { BackendContext } from '../../backend/src/context';
 import { createFunctions } from '../../backend/src/createFunctions';
-import { InProcessTaskQueue } from '../../test/backend/support/InProcessTaskQueue';
+import { InProcessTaskQueue } from './InProcessTaskQueue';
 import { JOB_NAMES } from '../stack/jobs';
 
 /**

@@ -1,6 +1,6 @@
 import { REFRESH_INTERVAL_MS } from '@rangebell/core';
 import type { GetContext } from '../context';
-import { refreshWallets } from '../services/sync/refreshWallets';
+import { refreshWallets } from '../services/wallets/refreshWallets';
 import { defineCallable } from './defineCallable';
 
 export function defineRefreshPosition(getContext: GetContext) {

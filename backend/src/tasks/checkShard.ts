@@ -1,7 +1,7 @@
 import type { GetContext } from '../context';
 import { checkShard } from '../services/checks/checkShard';
 import { CHECK_PERIOD_MS, dropOlderThan } from '../services/checks/periods';
-import { shardSchema, type Shard } from '../services/checks/shards';
+import { shardSchema, type Shard } from '../services/shards/shards';
 import { defineTask, type Task } from '../taskQueue';
 
 export const checkShardTask: Task<Shard> = {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { GetContext } from '../context';
 import { listUserIds } from '../db/users';
-import { reviewAccounts } from '../services/wallets/idleAccounts';
+import { reviewAccounts } from '../services/budget/idleAccounts';
 import { defineTask, type Task } from '../taskQueue';
 
 const USERS_PER_PAGE = 100;

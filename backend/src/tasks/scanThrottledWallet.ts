@@ -7,7 +7,7 @@ import {
   scanRequestSchema,
   scanWallet,
   type ScanRequest,
-} from '../services/sync/scanWallet';
+} from '../services/wallets/scanWallet';
 import { defineTask, type Task } from '../taskQueue';
 import { scanWalletTask } from './scanWallet';
 

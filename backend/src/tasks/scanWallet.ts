@@ -4,7 +4,7 @@ import {
   scanRequestSchema,
   scanWallet,
   type ScanRequest,
-} from '../services/sync/scanWallet';
+} from '../services/wallets/scanWallet';
 import { defineTask, type Task } from '../taskQueue';
 
 export const scanWalletTask: Task<ScanRequest> = {

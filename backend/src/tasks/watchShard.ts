@@ -1,7 +1,7 @@
 import type { GetContext } from '../context';
 import { watchShard } from '../services/checks/watchShard';
 import { dropOlderThan, WATCH_PERIOD_MS } from '../services/checks/periods';
-import { shardSchema, type Shard } from '../services/checks/shards';
+import { shardSchema, type Shard } from '../services/shards/shards';
 import { defineTask, type Task } from '../taskQueue';
 
 export const watchShardTask: Task<Shard> = {

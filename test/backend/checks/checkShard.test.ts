@@ -2,8 +2,8 @@ import { logger } from 'firebase-functions/logger';
 import { range } from 'es-toolkit';
 import { getWatchRecordRef } from '../../../backend/src/db/watchRecords';
 import { checkShard } from '../../../backend/src/services/checks/checkShard';
-import { listShards } from '../../../backend/src/services/checks/shards';
-import { refreshWallets } from '../../../backend/src/services/sync/refreshWallets';
+import { listShards } from '../../../backend/src/services/shards/shards';
+import { refreshWallets } from '../../../backend/src/services/wallets/refreshWallets';
 import { NOW, USER_ID } from '../../fixtures';
 import {
   addWallet,

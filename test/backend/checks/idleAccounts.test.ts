@@ -1,6 +1,6 @@
 import { DAY_MS } from '@rangebell/core';
 import { getDevicesCollection } from '../../../backend/src/db/devices';
-import { refreshWallets } from '../../../backend/src/services/sync/refreshWallets';
+import { refreshWallets } from '../../../backend/src/services/wallets/refreshWallets';
 import { reviewAccountPageTask } from '../../../backend/src/tasks/reviewAccountPage';
 import { USER_ID } from '../../fixtures';
 import {

@@ -2,12 +2,12 @@ import { HOUR_MS, MINUTE_MS } from '@rangebell/core';
 import { range } from 'es-toolkit';
 import { getWalletRef } from '../../../backend/src/db/wallets';
 import { getWatchRecordRef } from '../../../backend/src/db/watchRecords';
-import { refreshWallets } from '../../../backend/src/services/sync/refreshWallets';
+import { refreshWallets } from '../../../backend/src/services/wallets/refreshWallets';
 import { trackWallet } from '../../../backend/src/services/wallets/trackWallet';
 import {
   applyWorkBudget,
   MAX_REGULAR_WALLETS,
-} from '../../../backend/src/services/wallets/workBudget';
+} from '../../../backend/src/services/budget/workBudget';
 import { buildWallet, NOW, USER_ID } from '../../fixtures';
 import {
   addWallet,

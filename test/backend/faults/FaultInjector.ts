@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import type { ChainReader, PushSender, ReadOptions } from '@rangebell/core';
 import type { BackendContext } from '../../../backend/src/context';
 import type { TestContext } from '../support';
-import type { QueuedTask } from '../support/InProcessTaskQueue';
+import type { QueuedTask } from '../../../dev/functions/InProcessTaskQueue';
 import { runKilledAfter } from './killableWorker';
 
 export const FAULT_RATES = {

@@ -7,7 +7,7 @@ import {
   startCheckPass,
   startWatchPass,
 } from '../../../backend/src/services/checks/startPass';
-import { refreshWallets } from '../../../backend/src/services/sync/refreshWallets';
+import { refreshWallets } from '../../../backend/src/services/wallets/refreshWallets';
 import { removeWalletData } from '../../../backend/src/services/wallets/removeWalletData';
 import {
   listCollectionIds,

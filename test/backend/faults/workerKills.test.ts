@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@rangebell/core';
 import { uniqBy } from 'es-toolkit';
 import { getWalletRef } from '../../../backend/src/db/wallets';
-import { refreshWallets } from '../../../backend/src/services/sync/refreshWallets';
+import { refreshWallets } from '../../../backend/src/services/wallets/refreshWallets';
 import { removeWalletData } from '../../../backend/src/services/wallets/removeWalletData';
 import { trackWallet } from '../../../backend/src/services/wallets/trackWallet';
 import { USER_ID } from '../../fixtures';

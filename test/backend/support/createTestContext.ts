@@ -9,7 +9,7 @@ import { NOW } from '../../fixtures';
 import { createIndexCheck } from '../../rules/createIndexCheck';
 import { FakePoolReader } from '../pools/FakePoolReader';
 import { FixedTickReader } from './FixedTickReader';
-import { InProcessTaskQueue } from './InProcessTaskQueue';
+import { InProcessTaskQueue } from '../../../dev/functions/InProcessTaskQueue';
 import { createOperationMeter, type OperationMeter } from './operationMeter';
 import { RecordingPushSender } from './RecordingPushSender';
 

@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@rangebell/core';
-import { refreshWallets } from '../../../backend/src/services/sync/refreshWallets';
+import { refreshWallets } from '../../../backend/src/services/wallets/refreshWallets';
 import { USER_ID } from '../../fixtures';
 import {
   addWallet,

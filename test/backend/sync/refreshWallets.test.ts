@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@rangebell/core';
 import { getPositionsCollection } from '../../../backend/src/db/positions';
-import { refreshWallets } from '../../../backend/src/services/sync/refreshWallets';
+import { refreshWallets } from '../../../backend/src/services/wallets/refreshWallets';
 import { NOW, USER_ID } from '../../fixtures';
 import {
   addWallet,

@@ -2,7 +2,7 @@ import { HOUR_MS } from '@rangebell/core';
 import { getFoldersCollection } from '../../../backend/src/db/folders';
 import { getPositionsCollection } from '../../../backend/src/db/positions';
 import type { WalletKey } from '../../../backend/src/db/wallets';
-import { scanWallet } from '../../../backend/src/services/sync/scanWallet';
+import { scanWallet } from '../../../backend/src/services/wallets/scanWallet';
 import { USER_ID } from '../../fixtures';
 import {
   addWallet,

@@ -9,7 +9,10 @@ import type { BackendContext } from '../../context';
 import { listRecordsInKeyRange } from '../../db/watchRecordQueries';
 import type { CheckSchedule, WatchRecord } from '../../db/watchRecords';
 import { saveWatchedPools } from '../../db/watchShards';
-import { enqueueOutstandingScan, isScanOutstanding } from '../sync/enqueueScan';
+import {
+  enqueueOutstandingScan,
+  isScanOutstanding,
+} from '../wallets/enqueueScan';
 import { logSession } from '../sync/logSession';
 import {
   createSyncSession,
@@ -21,9 +24,9 @@ import { isLargeWallet } from '../sync/syncWallet';
 import { findChangedRecords } from './findChangedRecords';
 import { isThrottledCheckDue } from './periods';
 import { recordNetworkCheck } from './recordNetworkCheck';
-import { getShardKeyRange, type Shard } from './shards';
+import { getShardKeyRange, type Shard } from '../shards/shards';
 import { syncChangedRecords } from './syncChangedRecords';
-import { buildWatchedPools } from './watchedPools';
+import { buildWatchedPools } from '../shards/watchedPools';
 
 const SYNC_OPTIONS: SyncOptions = {
   readTimeoutMs: 45 * SECOND_MS,

@@ -6,7 +6,7 @@ import { checkShardTask } from '../../tasks/checkShard';
 import { watchShardTask } from '../../tasks/watchShard';
 import { deliverDueAlerts } from '../alerts/deliverDueAlerts';
 import { trackPendingWallets } from '../wallets/trackWallet';
-import { getShardCount, listShards, type Shard } from './shards';
+import { getShardCount, listShards, type Shard } from '../shards/shards';
 
 async function enqueueShards(
   { taskQueue, getNow }: BackendContext,

@@ -2,7 +2,7 @@ import type { NetworkId } from '@rangebell/core';
 import { groupBy } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { getNetworkWatch, type WatchRecord } from '../../db/watchRecords';
-import { enqueueScan } from '../sync/enqueueScan';
+import { enqueueScan } from '../wallets/enqueueScan';
 import type { SyncSession } from '../sync/syncSession';
 import {
   deliverSessionAlerts,

@@ -22,13 +22,13 @@ import {
   type SyncSession,
 } from '../sync/syncSession';
 import { mayHaveChangedZone } from './needsSync';
-import { getShardKey, type Shard } from './shards';
+import { getShardKey, type Shard } from '../shards/shards';
 import { syncChangedRecords } from './syncChangedRecords';
 import {
   buildWatchedPools,
   findOwnersOutsideBands,
   replaceOwnerBands,
-} from './watchedPools';
+} from '../shards/watchedPools';
 
 const SYNC_OPTIONS: SyncOptions = {
   readTimeoutMs: 30 * SECOND_MS,

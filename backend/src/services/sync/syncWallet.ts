@@ -1,8 +1,8 @@
 import type { NetworkId } from '@rangebell/core';
 import type { WatchRecord } from '../../db/watchRecords';
 import { deliverAlerts } from '../alerts/deliverAlerts';
-import { commitFailure } from './commitFailure';
-import { commitReading } from './commitReading';
+import { commitFailure } from './commit/commitFailure';
+import { commitReading } from './commit/commitReading';
 import { createReadOptions, type SyncSession } from './syncSession';
 import { toWalletQuery } from './watchEntries';
 

@@ -2,7 +2,7 @@ import { mapValues } from 'es-toolkit';
 import type { BackendContext } from '../../context';
 import type { NetworkWatch } from '../../db/networkWatch';
 import type { WalletKey } from '../../db/wallets';
-import { enqueueOutstandingScan } from '../sync/enqueueScan';
+import { enqueueOutstandingScan } from './enqueueScan';
 import { runWalletTransaction, saveRecord } from '../sync/walletTransaction';
 import { trackWallet } from './trackWallet';
 

@@ -14,10 +14,10 @@ import {
   writeWatchRecord,
   type WatchRecord,
 } from '../../db/watchRecords';
-import { getShardKey } from '../checks/shards';
-import { enqueueOutstandingScan } from '../sync/enqueueScan';
+import { getShardKey } from '../shards/shards';
+import { enqueueOutstandingScan } from './enqueueScan';
 import { purgeDeletedWallet } from './removeWalletData';
-import { MAX_REGULAR_WALLETS } from './workBudget';
+import { MAX_REGULAR_WALLETS } from '../budget/workBudget';
 
 const MAX_PENDING_MS = MINUTE_MS;
 const MAX_PENDING_WALLETS_PER_PASS = 100;

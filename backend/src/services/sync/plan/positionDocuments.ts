@@ -8,9 +8,9 @@ import {
   type PositionReading,
   type TokenPrices,
 } from '@rangebell/core';
-import type { StoredPosition } from '../../db/positions';
+import type { StoredPosition } from '../../../db/positions';
 import type { ReadDiff } from './diffPositions';
-import type { FigureInputs } from './syncSession';
+import type { FigureInputs } from '../syncSession';
 
 /** The circumstances of one wallet reading. */
 export type Observation = FigureInputs & {

@@ -1,6 +1,6 @@
 import { DAY_MS, getPositionId, type NetworkId } from '@rangebell/core';
 import { groupBy } from 'es-toolkit';
-import type { WatchEntry } from '../../db/networkWatch';
+import type { WatchEntry } from '../../../db/networkWatch';
 
 const REBALANCE_WINDOW_MS = DAY_MS;
 

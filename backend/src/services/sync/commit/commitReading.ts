@@ -1,19 +1,19 @@
 import type { NetworkId, NetworkScan, WalletReading } from '@rangebell/core';
 import { isEqual } from 'es-toolkit';
-import type { NetworkWatch } from '../../db/networkWatch';
-import { appendZoneChanges } from '../../db/outboxes';
-import { POSITIONS_PER_TRANSACTION } from '../../db/positions';
+import type { NetworkWatch } from '../../../db/networkWatch';
+import { appendZoneChanges } from '../../../db/outboxes';
+import { POSITIONS_PER_TRANSACTION } from '../../../db/positions';
 import {
   getNetworkWatch,
   updateNetworkWatch,
   type WatchRecord,
-} from '../../db/watchRecords';
+} from '../../../db/watchRecords';
 import { applyPlan } from './applyPlan';
-import { diffPositions, type PositionDiff } from './diffPositions';
-import { planCommit } from './planCommit';
+import { diffPositions, type PositionDiff } from '../plan/diffPositions';
+import { planCommit } from '../plan/planCommit';
 import { readStoredPositions } from './readStoredPositions';
-import { runSerialTransaction, type SyncSession } from './syncSession';
-import { saveRecord, type WalletTransaction } from './walletTransaction';
+import { runSerialTransaction, type SyncSession } from '../syncSession';
+import { saveRecord, type WalletTransaction } from '../walletTransaction';
 
 type Commit = {
   session: SyncSession;

@@ -1,14 +1,17 @@
 import { DAY_MS, type FolderItem } from '@rangebell/core';
 import { differenceBy, uniq } from 'es-toolkit';
-import { getFolderItemRef, readItemsOfPositions } from '../../db/folderItems';
-import { readExistingFolderIds } from '../../db/folders';
-import { getPositionsCollection } from '../../db/positions';
-import { getTransferredPositionsCollection } from '../../db/transferredPositions';
-import { writeWatchRecord } from '../../db/watchRecords';
-import type { Rebalance } from './matchRebalances';
-import type { PositionRemoval } from './planChange';
-import type { CommitPlan } from './planCommit';
-import type { WalletTransaction } from './walletTransaction';
+import {
+  getFolderItemRef,
+  readItemsOfPositions,
+} from '../../../db/folderItems';
+import { readExistingFolderIds } from '../../../db/folders';
+import { getPositionsCollection } from '../../../db/positions';
+import { getTransferredPositionsCollection } from '../../../db/transferredPositions';
+import { writeWatchRecord } from '../../../db/watchRecords';
+import type { Rebalance } from '../plan/matchRebalances';
+import type { PositionRemoval } from '../plan/planChange';
+import type { CommitPlan } from '../plan/planCommit';
+import type { WalletTransaction } from '../walletTransaction';
 
 const TRANSFER_RETENTION_MS = 7 * DAY_MS;
 

@@ -1,11 +1,11 @@
 import { difference, uniq } from 'es-toolkit';
-import { readPositions, type StoredPosition } from '../../db/positions';
+import { readPositions, type StoredPosition } from '../../../db/positions';
 import {
   readTransferredPositions,
   type TransferredPosition,
-} from '../../db/transferredPositions';
-import { readWatchRecord, type WatchRecord } from '../../db/watchRecords';
-import type { WalletTransaction } from './walletTransaction';
+} from '../../../db/transferredPositions';
+import { readWatchRecord, type WatchRecord } from '../../../db/watchRecords';
+import type { WalletTransaction } from '../walletTransaction';
 
 /**
  * When an NFT moves between a user's wallets, either one can sync first. The receiver finds

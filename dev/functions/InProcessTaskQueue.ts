@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
-import type { BackendContext } from '../../../backend/src/context';
-import type { Task, TaskQueue } from '../../../backend/src/taskQueue';
+import type { BackendContext } from '../../backend/src/context';
+import type { Task, TaskQueue } from '../../backend/src/taskQueue';
 
 const MAX_CONCURRENT_TASKS = 20;
 

@@ -6,8 +6,8 @@ import {
   type WalletReading,
 } from '@rangebell/core';
 import { isEqual, partition } from 'es-toolkit';
-import type { WatchEntry } from '../../db/networkWatch';
-import { isExpired, toWatchEntry } from './watchEntries';
+import type { WatchEntry } from '../../../db/networkWatch';
+import { isExpired, toWatchEntry } from '../watchEntries';
 
 export type ReadDiff = {
   kind: 'read';

@@ -9,15 +9,19 @@ import type { BackendContext } from '../../context';
 import { listRegularRecordsOfUser } from '../../db/watchRecordQueries';
 import type { WatchRecord } from '../../db/watchRecords';
 import { consumeRateLimit, type RateLimit } from '../account/consumeRateLimit';
-import { resumeAccount } from '../wallets/idleAccounts';
+import { resumeAccount } from '../budget/idleAccounts';
 import { enqueueScan, isScanOutstanding } from './enqueueScan';
-import { listFailedNetworks, logSession } from './logSession';
+import { listFailedNetworks, logSession } from '../sync/logSession';
 import {
   createSyncSession,
   unwrapRecords,
   type SyncSession,
-} from './syncSession';
-import { deliverSessionAlerts, isLargeWallet, syncWallet } from './syncWallet';
+} from '../sync/syncSession';
+import {
+  deliverSessionAlerts,
+  isLargeWallet,
+  syncWallet,
+} from '../sync/syncWallet';
 
 const MAX_CONCURRENT_WALLETS = 10;
 

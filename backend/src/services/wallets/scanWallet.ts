@@ -3,10 +3,14 @@ import { z } from 'zod';
 import type { BackendContext } from '../../context';
 import { walletKeySchema } from '../../db/wallets';
 import { findWatchRecord } from '../../db/watchRecordQueries';
-import { applyWorkBudget } from '../wallets/workBudget';
-import { logSession } from './logSession';
-import { createSyncSession } from './syncSession';
-import { deliverSessionAlerts, isLargeWallet, syncWallet } from './syncWallet';
+import { applyWorkBudget } from '../budget/workBudget';
+import { logSession } from '../sync/logSession';
+import { createSyncSession } from '../sync/syncSession';
+import {
+  deliverSessionAlerts,
+  isLargeWallet,
+  syncWallet,
+} from '../sync/syncWallet';
 
 const SCAN_READ_TIMEOUT_MS = 2 * MINUTE_MS;
 

@@ -3,15 +3,15 @@ import {
   getZoneStatus,
   type RangeZone,
 } from '@rangebell/core';
-import type { WatchEntry } from '../../db/networkWatch';
-import type { StoredPosition } from '../../db/positions';
+import type { WatchEntry } from '../../../db/networkWatch';
+import type { StoredPosition } from '../../../db/positions';
 import type { MissingDiff, PositionDiff, ReadDiff } from './diffPositions';
 import {
   toBurnedPosition,
   toStoredPosition,
   type Observation,
 } from './positionDocuments';
-import { hasUncollectedTokens } from './watchEntries';
+import { hasUncollectedTokens } from '../watchEntries';
 
 export type PositionWrite = {
   action: 'write';

@@ -1,7 +1,7 @@
 import { DAY_MS, getPositionId } from '@rangebell/core';
-import { buildWatchEntry } from '../../../../test/backend/support/builders';
-import { BASE_USDC, NOW } from '../../../../test/fixtures';
-import type { WatchEntry } from '../../db/networkWatch';
+import { buildWatchEntry } from '../../../../../test/backend/support/builders';
+import { BASE_USDC, NOW } from '../../../../../test/fixtures';
+import type { WatchEntry } from '../../../db/networkWatch';
 import { matchRebalances } from './matchRebalances';
 
 const CLOSED = buildWatchEntry({

@@ -3,14 +3,14 @@ import {
   type PositionReading,
   type WalletReading,
 } from '@rangebell/core';
-import { buildWatchEntry } from '../../../../test/backend/support/builders';
+import { buildWatchEntry } from '../../../../../test/backend/support/builders';
 import {
   BASE_USDC,
   buildPositionReading,
   NOW,
   WETH_USDC_TICKS,
-} from '../../../../test/fixtures';
-import type { WatchEntry } from '../../db/networkWatch';
+} from '../../../../../test/fixtures';
+import type { WatchEntry } from '../../../db/networkWatch';
 import { diffPositions } from './diffPositions';
 
 const { tickUpper } = WETH_USDC_TICKS;

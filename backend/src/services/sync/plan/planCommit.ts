@@ -1,11 +1,11 @@
 import { getPositionId, type ZoneChange } from '@rangebell/core';
-import type { WatchEntry } from '../../db/networkWatch';
-import type { TransferredPosition } from '../../db/transferredPositions';
+import type { WatchEntry } from '../../../db/networkWatch';
+import type { TransferredPosition } from '../../../db/transferredPositions';
 import {
   getNetworkWatch,
   updateNetworkWatch,
   type WatchRecord,
-} from '../../db/watchRecords';
+} from '../../../db/watchRecords';
 import type { PositionDiff } from './diffPositions';
 import { matchRebalances, type Rebalance } from './matchRebalances';
 import {
@@ -14,7 +14,7 @@ import {
   type PositionWrite,
 } from './planChange';
 import type { Observation } from './positionDocuments';
-import type { StoredPositions } from './readStoredPositions';
+import type { StoredPositions } from '../commit/readStoredPositions';
 
 export type CommitPlan = {
   /** The wallet's entries on this network after the commit. */

@@ -7,9 +7,9 @@ import {
   getNetworkWatch,
   updateNetworkWatch,
   type WatchRecord,
-} from '../../db/watchRecords';
-import { runSerialTransaction, type SyncSession } from './syncSession';
-import { saveRecord } from './walletTransaction';
+} from '../../../db/watchRecords';
+import { runSerialTransaction, type SyncSession } from '../syncSession';
+import { saveRecord } from '../walletTransaction';
 
 /** Shows a failed read on the wallet. Its positions stay as they are. */
 export async function commitFailure(
