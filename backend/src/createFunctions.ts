@@ -17,7 +17,7 @@ import { defineRefreshPools } from './jobs/refreshPools';
 import { defineReviewAccounts } from './jobs/reviewAccounts';
 import { defineWatchPools } from './jobs/watchPools';
 import { defineCheckShard } from './tasks/checkShard';
-import { defineDeliverAlertsTask } from './tasks/deliverAlertsTask';
+import { defineDeliverAlerts } from './tasks/deliverAlerts';
 import { defineRefreshNetworkPools } from './tasks/refreshNetworkPools';
 import { defineReviewAccountPage } from './tasks/reviewAccountPage';
 import { defineScanThrottledWallet } from './tasks/scanThrottledWallet';
@@ -52,7 +52,7 @@ export function createFunctions(getContext: GetContext) {
 
     // Task queues
     checkShard: defineCheckShard(getContext),
-    deliverAlertsTask: defineDeliverAlertsTask(getContext),
+    deliverAlerts: defineDeliverAlerts(getContext),
     refreshNetworkPools: defineRefreshNetworkPools(getContext),
     reviewAccountPage: defineReviewAccountPage(getContext),
     scanThrottledWallet: defineScanThrottledWallet(getContext),

@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
 import type { BackendContext } from '../../context';
 import { listDueUserIds } from '../../db/outboxes';
-import { deliverAlertsTask } from '../../tasks/deliverAlertsTask';
+import { deliverAlertsTask } from '../../tasks/deliverAlerts';
 
 /** The remainder stays due for the next pass. */
 const MAX_USERS_PER_PASS = 5000;

@@ -6,7 +6,7 @@ import { deliverAlerts } from '../services/alerts/deliverAlerts';
 import { defineTask, type Task } from '../taskQueue';
 
 export const deliverAlertsTask: Task<{ userIds: string[] }> = {
-  name: 'deliverAlertsTask',
+  name: 'deliverAlerts',
   payloadSchema: z.object({ userIds: z.array(z.string()) }),
   options: {
     maxInstances: 20,
@@ -28,6 +28,6 @@ export const deliverAlertsTask: Task<{ userIds: string[] }> = {
     ),
 };
 
-export function defineDeliverAlertsTask(getContext: GetContext) {
+export function defineDeliverAlerts(getContext: GetContext) {
   return defineTask(getContext, deliverAlertsTask);
 }
