@@ -12,6 +12,7 @@ import { getDeployment, isSingleton } from '../protocols/deployments';
 import { readPool } from '../protocols/readPool';
 import type { RpcClient } from '../rpc/RpcClient';
 import type { TokenReader } from '../tokens/createTokenReader';
+import { computePoolId } from './computePoolId';
 import { readProtocolFees } from './readProtocolFees';
 import { readSingletonReserves } from './readSingletonReserves';
 
@@ -53,9 +54,18 @@ async function readPoolSnapshot(
   const reserves = isSingleton(deployment)
     ? await readSingletonReserves(snapshot, deployment, pool)
     : await readTokenBalances(snapshot, pool);
+  const hasHooks =
+    isSingleton(deployment) &&
+    pool.poolAddress !==
+      computePoolId(
+        deployment,
+        [pool.token0.address, pool.token1.address],
+        pool,
+      );
   return (
     reserves && {
       ...pool,
+      hasHooks,
       protocolFees,
       reserve0: reserves.amount0,
       reserve1: reserves.amount1,

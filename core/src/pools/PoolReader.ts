@@ -16,6 +16,7 @@ export type ProtocolFee = {
 export type PoolSnapshot = PoolReading & {
   reserve0: bigint;
   reserve1: bigint;
+  hasHooks: boolean;
   /** For swaps that pay in token0, and for those that pay in token1. */
   protocolFees: [ProtocolFee, ProtocolFee];
 };

@@ -88,6 +88,25 @@ describe('derivePricing', () => {
     expect(getPrice(MEME_TOKEN, [pool])).toBeUndefined();
   });
 
+  it.each<[string, Partial<PoolSnapshot>]>([
+    ['hooks', { hasHooks: true }],
+    ['a prohibitive fee', { feePips: 990_000 }],
+    ['only the stablecoin in it', { reserve0: 1n }],
+  ])(
+    'does not let a deeper pool with %s misprice a listed token',
+    (_name, overrides) => {
+      const pool = buildPoolSnapshot({ amounts: [1e6, 1e6], ...overrides });
+      expect(getPrice(WETH_TOKEN, [pool, buildPoolSnapshot()])).toBeCloseTo(
+        2500,
+      );
+    },
+  );
+
+  it('prices an unlisted token by a pool with hooks', () => {
+    const pool = buildPoolSnapshot({ token0: MEME_TOKEN, hasHooks: true });
+    expect(getPrice(MEME_TOKEN, [pool])).toBeCloseTo(2500);
+  });
+
   it('does not let a priced unlisted token price another', () => {
     const secondToken = buildUnlistedToken(2);
     const pools = [

@@ -6,12 +6,14 @@ import {
   type Address,
   type NetworkId,
 } from '../networks';
-import { isPriceReliable } from '../range';
+import { getExchangeRates, type ExchangeRate } from './getExchangeRates';
 import type { PoolSnapshot } from './PoolReader';
 import type { TokenPrices } from './tokenPrices';
 
-/** A pool prices a token only if its trusted side is at least this deep. */
+/** A pool prices a token only if each of its sides is at least this deep. */
 const MIN_DEPTH_USD = 2500;
+
+const MAX_ARBITRAGE_FEE_PIPS = 30_000;
 
 export type Pricing = {
   network: NetworkId;
@@ -20,45 +22,11 @@ export type Pricing = {
   depthsUsd: ReadonlyMap<Address, number>;
 };
 
-/** One direction of a pool. price and depth are in whole quote tokens. */
-type ExchangeRate = {
-  baseAddress: Address;
-  quoteAddress: Address;
-  price: number;
-  depth: number;
-};
-
 type UsdQuote = { address: Address; priceUsd: number; depthUsd: number };
 
-function getExchangeRates(pool: PoolSnapshot): ExchangeRate[] {
-  const { token0, token1 } = pool;
-  if (
-    token0.decimals === null ||
-    token1.decimals === null ||
-    !isPriceReliable(pool)
-  ) {
-    return [];
-  }
-  const sqrtPrice = Number(pool.sqrtPriceX96) / 2 ** 96;
-  const price = sqrtPrice ** 2 * 10 ** (token0.decimals - token1.decimals);
-  // Reserves far from the price do not support it, so the virtual reserves of the active liquidity cap them.
-  const liquidity = Number(pool.activeLiquidity);
-  const rawDepth0 = Math.min(Number(pool.reserve0), liquidity / sqrtPrice);
-  const rawDepth1 = Math.min(Number(pool.reserve1), liquidity * sqrtPrice);
-  return [
-    {
-      baseAddress: token0.address,
-      quoteAddress: token1.address,
-      price,
-      depth: rawDepth1 / 10 ** token1.decimals,
-    },
-    {
-      baseAddress: token1.address,
-      quoteAddress: token0.address,
-      price: 1 / price,
-      depth: rawDepth0 / 10 ** token0.decimals,
-    },
-  ];
+/** A hook or a prohibitive fee can block the arbitrage that keeps a pool at the market price. */
+function isOpenToArbitrage(pool: PoolSnapshot): boolean {
+  return !pool.hasHooks && pool.feePips <= MAX_ARBITRAGE_FEE_PIPS;
 }
 
 /** Quotes each unpriced token against each priced one, above MIN_DEPTH_USD. */
@@ -109,17 +77,21 @@ export function derivePricing(
   }
 
   // One listed token at a time, because each can open a deeper pool for the next.
-  const rates = pools.flatMap(getExchangeRates);
-  const listedRates = rates.filter(rate =>
-    findListedToken(network, rate.baseAddress),
-  );
+  const listedRates = pools
+    .filter(isOpenToArbitrage)
+    .flatMap(getExchangeRates)
+    .filter(rate => findListedToken(network, rate.baseAddress));
   const findDeepestQuote = () =>
     maxBy(getUsdQuotes(listedRates, prices), quote => quote.depthUsd);
   for (let quote = findDeepestQuote(); quote; quote = findDeepestQuote()) {
     applyQuote(quote);
   }
 
-  // In ascending order, so that each unlisted token keeps its deepest quote.
-  sortBy(getUsdQuotes(rates, prices), ['depthUsd']).forEach(applyQuote);
+  // Many unlisted tokens trade only in a pool with hooks, so every pool counts for them.
+  const unlistedRates = pools
+    .flatMap(getExchangeRates)
+    .filter(rate => !findListedToken(network, rate.baseAddress));
+  // In ascending order, so that each token keeps its deepest quote.
+  sortBy(getUsdQuotes(unlistedRates, prices), ['depthUsd']).forEach(applyQuote);
   return { network, prices, depthsUsd };
 }

@@ -121,6 +121,23 @@ describe('pool discovery', () => {
 });
 
 describe('readPools', () => {
+  it('marks only a pool with hooks', async () => {
+    const poolWithHooks = await createFundedPool({
+      protocol: 'uniswap_v4',
+      tokens: [chain.getToken('WETH'), chain.getToken('USDC')],
+      dynamicFee: true,
+    });
+
+    const pools = await createReader().readPools('base', [
+      poolWithHooks,
+      ...listedPairPools,
+    ]);
+
+    expect(toRefSet(pools.filter(pool => pool.hasHooks))).toEqual(
+      toRefSet([poolWithHooks]),
+    );
+  });
+
   it('omits a pool that does not answer', async () => {
     const missingPool = {
       ...tradedPools[0],
