@@ -1,25 +1,29 @@
-import { maxBy, sortBy } from 'es-toolkit';
+import { maxBy, orderBy, uniqBy } from 'es-toolkit';
 import {
   findListedToken,
   NATIVE_TOKEN_ADDRESS,
   NETWORKS,
   type Address,
   type NetworkId,
+  type Token,
 } from '../networks';
 import { getExchangeRates, type ExchangeRate } from './getExchangeRates';
 import type { PoolSnapshot } from './PoolReader';
-import type { TokenPrices } from './tokenPrices';
+import { getUsdValue, type TokenPrices } from './tokenPrices';
 
 /** A pool prices a token only if each of its sides is at least this deep. */
 const MIN_DEPTH_USD = 2500;
 
 const MAX_ARBITRAGE_FEE_PIPS = 30_000;
 
+/** Anyone can mint an unlisted token, so all its pools together count for at most this multiple of the depth that priced it. */
+const MAX_UNLISTED_VALUE_PER_DEPTH = 20;
+
 export type Pricing = {
   network: NetworkId;
   prices: TokenPrices;
-  /** The depth of the pool that priced each token. Infinity for a stablecoin. */
-  depthsUsd: ReadonlyMap<Address, number>;
+  /** The share of each priced unlisted token's reserves that counts toward TVL. */
+  countedReserveRatios: ReadonlyMap<Address, number>;
 };
 
 type UsdQuote = { address: Address; priceUsd: number; depthUsd: number };
@@ -53,45 +57,84 @@ function getEquivalentAddresses(network: NetworkId, address: Address) {
   return nativeAddresses.includes(address) ? nativeAddresses : [address];
 }
 
-/**
- * Anchors listed stablecoins at $1, then prices every other token by its
- * deepest pool against a listed token. An unlisted token prices nothing.
- */
+/** Anchors the stablecoins at $1, then prices each other listed token by its deepest pool against a priced one. */
+function deriveListedPrices(
+  network: NetworkId,
+  pools: PoolSnapshot[],
+): Map<Address, number> {
+  const prices = new Map<Address, number>(
+    NETWORKS[network].tokens
+      .filter(token => token.kind === 'stablecoin')
+      .map(token => [token.address, 1]),
+  );
+  const rates = pools
+    .filter(isOpenToArbitrage)
+    .flatMap(getExchangeRates)
+    .filter(rate => findListedToken(network, rate.baseAddress));
+
+  // One token at a time, because each can open a deeper pool for the next.
+  const findDeepestQuote = () =>
+    maxBy(getUsdQuotes(rates, prices), quote => quote.depthUsd);
+  for (let quote = findDeepestQuote(); quote; quote = findDeepestQuote()) {
+    for (const address of getEquivalentAddresses(network, quote.address)) {
+      prices.set(address, quote.priceUsd);
+    }
+  }
+  return prices;
+}
+
+/** Returns each unlisted token's deepest quote. Many trade only in a pool with hooks, so every pool counts. */
+function getUnlistedQuotes(
+  network: NetworkId,
+  pools: PoolSnapshot[],
+  listedPrices: TokenPrices,
+): UsdQuote[] {
+  const rates = pools
+    .flatMap(getExchangeRates)
+    .filter(rate => !findListedToken(network, rate.baseAddress));
+  const quotes = orderBy(
+    getUsdQuotes(rates, listedPrices),
+    ['depthUsd'],
+    ['desc'],
+  );
+  return uniqBy(quotes, quote => quote.address);
+}
+
+function sumReservesUsd(
+  pools: PoolSnapshot[],
+  prices: TokenPrices,
+): Map<Address, number> {
+  const totalsUsd = new Map<Address, number>();
+  function addReserve(token: Token, reserve: bigint) {
+    const valueUsd = getUsdValue(prices, token, reserve) ?? 0;
+    totalsUsd.set(
+      token.address,
+      (totalsUsd.get(token.address) ?? 0) + valueUsd,
+    );
+  }
+  for (const pool of pools) {
+    addReserve(pool.token0, pool.reserve0);
+    addReserve(pool.token1, pool.reserve1);
+  }
+  return totalsUsd;
+}
+
+/** Prices every token against a listed one. An unlisted token prices nothing. */
 export function derivePricing(
   network: NetworkId,
   pools: PoolSnapshot[],
 ): Pricing {
-  const prices = new Map<Address, number>();
-  const depthsUsd = new Map<Address, number>();
-  const applyQuote = (quote: UsdQuote) => {
-    for (const address of getEquivalentAddresses(network, quote.address)) {
-      prices.set(address, quote.priceUsd);
-      depthsUsd.set(address, quote.depthUsd);
-    }
-  };
+  const prices = deriveListedPrices(network, pools);
+  const unlistedQuotes = getUnlistedQuotes(network, pools, prices);
+  unlistedQuotes.forEach(quote => prices.set(quote.address, quote.priceUsd));
 
-  for (const { address, kind } of NETWORKS[network].tokens) {
-    if (kind === 'stablecoin') {
-      applyQuote({ address, priceUsd: 1, depthUsd: Infinity });
-    }
-  }
-
-  // One listed token at a time, because each can open a deeper pool for the next.
-  const listedRates = pools
-    .filter(isOpenToArbitrage)
-    .flatMap(getExchangeRates)
-    .filter(rate => findListedToken(network, rate.baseAddress));
-  const findDeepestQuote = () =>
-    maxBy(getUsdQuotes(listedRates, prices), quote => quote.depthUsd);
-  for (let quote = findDeepestQuote(); quote; quote = findDeepestQuote()) {
-    applyQuote(quote);
-  }
-
-  // Many unlisted tokens trade only in a pool with hooks, so every pool counts for them.
-  const unlistedRates = pools
-    .flatMap(getExchangeRates)
-    .filter(rate => !findListedToken(network, rate.baseAddress));
-  // In ascending order, so that each token keeps its deepest quote.
-  sortBy(getUsdQuotes(unlistedRates, prices), ['depthUsd']).forEach(applyQuote);
-  return { network, prices, depthsUsd };
+  const reservesUsd = sumReservesUsd(pools, prices);
+  const countedReserveRatios = new Map(
+    unlistedQuotes.map(({ address, depthUsd }) => {
+      const maxReserveUsd = depthUsd * MAX_UNLISTED_VALUE_PER_DEPTH;
+      const reserveUsd = reservesUsd.get(address) ?? 0;
+      return [address, maxReserveUsd / Math.max(reserveUsd, maxReserveUsd)];
+    }),
+  );
+  return { network, prices, countedReserveRatios };
 }

@@ -6,7 +6,7 @@ export * from './poolDocument';
 export * from './poolFilter';
 export * from './PoolReader';
 export * from './poolSearch';
-export { getFeeApr, getSwapValues } from './poolValues';
+export { findVolumeSide, getFeeApr, getSwapValues } from './poolValues';
 export * from './selectLargestPools';
 export * from './sumLiquidityAmounts';
 export * from './swapLedger';

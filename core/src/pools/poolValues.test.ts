@@ -1,3 +1,4 @@
+import { range, sumBy } from 'es-toolkit';
 import {
   buildPoolSnapshot,
   buildUnlistedToken,
@@ -36,6 +37,23 @@ describe('getTvlUsd', () => {
       reserve0: 10n ** 30n,
     });
     expect(getTvl(pool)).toBeCloseTo(63_000);
+  });
+
+  it('applies that cap to all pools of the token together', () => {
+    const mintedPools = range(2, 202).map(index =>
+      buildPoolSnapshot({
+        token0: MEME_TOKEN,
+        token1: buildUnlistedToken(index),
+        amounts: [1e12, 1e12],
+      }),
+    );
+    const pricing = derivePricing('base', [
+      buildPoolSnapshot({ token0: MEME_TOKEN, amounts: [3000, 3000] }),
+      ...mintedPools,
+    ]);
+    expect(
+      sumBy(mintedPools, pool => getTvlUsd(pricing, pool) ?? 0),
+    ).toBeCloseTo(60_000);
   });
 
   it('is unknown for a look-alike of USDC', () => {
@@ -78,12 +96,21 @@ describe('getSwapValues', () => {
     });
   });
 
-  it('is unknown when neither token is priced', () => {
+  it('is unknown without a listed token, although an unlisted one is priced', () => {
+    const pricing = deriveWithWeth(buildPoolSnapshot({ token0: MEME_TOKEN }));
+    const pool = buildPoolSnapshot({
+      token0: MEME_TOKEN,
+      token1: FAKE_USDC_TOKEN,
+    });
+    expect(getSwapValues(pricing, pool, totals)).toBeNull();
+  });
+
+  it('caps the fees at the volume', () => {
+    const pool = buildPoolSnapshot({ token0: MEME_TOKEN });
+    const token1 = { volume: 1e6, providerFees: 1e12 };
     expect(
-      getValues(
-        buildPoolSnapshot({ token0: MEME_TOKEN, token1: FAKE_USDC_TOKEN }),
-      ),
-    ).toBeNull();
+      getSwapValues(deriveWithWeth(pool), pool, { ...totals, token1 })?.feesUsd,
+    ).toBe(1);
   });
 });
 

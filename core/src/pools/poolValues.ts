@@ -5,13 +5,13 @@ import type { Pricing } from './derivePricing';
 import type { PoolSnapshot, SwapTotals } from './PoolReader';
 import { getUsdValue } from './tokenPrices';
 
-/** Anyone can mint an unlisted token, so it counts for at most this multiple of the depth that priced it. */
-const MAX_UNLISTED_VALUE_PER_DEPTH = 20;
-
 /** Below this TVL, an APR is a division by dust. */
 const MIN_APR_TVL_USD = 1;
 
 const DAYS_PER_YEAR = 365;
+
+const POOL_SIDES = ['token0', 'token1'] as const;
+type PoolSide = (typeof POOL_SIDES)[number];
 
 export type SwapValues = { volumeUsd: number; feesUsd: number };
 
@@ -21,11 +21,8 @@ function getReserveUsd(
   reserve: bigint,
 ): number | null {
   const valueUsd = getUsdValue(pricing.prices, token, reserve);
-  if (valueUsd === null || findListedToken(pricing.network, token.address)) {
-    return valueUsd;
-  }
-  const depthUsd = pricing.depthsUsd.get(token.address) ?? 0;
-  return Math.min(valueUsd, depthUsd * MAX_UNLISTED_VALUE_PER_DEPTH);
+  const countedRatio = pricing.countedReserveRatios.get(token.address) ?? 1;
+  return valueUsd === null ? null : valueUsd * countedRatio;
 }
 
 /** Sums the priced sides. Returns null for a drained pool, and when neither side is priced. */
@@ -37,35 +34,38 @@ export function getTvlUsd(pricing: Pricing, pool: PoolSnapshot): number | null {
   return isPriceReliable(pool) && valuesUsd.length > 0 ? sum(valuesUsd) : null;
 }
 
-/** Stablecoins rank highest, then the other listed tokens, then unlisted ones, then unpriced ones. */
-function getTrustRank({ network, prices }: Pricing, token: Token): number {
-  if (!prices.has(token.address)) {
-    return 0;
-  }
-  const listedToken = findListedToken(network, token.address);
-  if (!listedToken) {
-    return 1;
-  }
-  return listedToken.kind === 'stablecoin' ? 3 : 2;
+/**
+ * Returns the side on which swaps are valued: a stablecoin, else another listed token.
+ * Returns null without one, because an unlisted token's minter can trade any amount for free.
+ */
+export function findVolumeSide(
+  { network, prices }: Pricing,
+  pool: PoolSnapshot,
+): PoolSide | null {
+  const getKind = (side: PoolSide) =>
+    findListedToken(network, pool[side].address)?.kind;
+  const sides = POOL_SIDES.filter(
+    side => getKind(side) && prices.has(pool[side].address),
+  );
+  return sides.find(side => getKind(side) === 'stablecoin') ?? sides[0] ?? null;
 }
 
-/** Values swaps on the more trusted side. Returns null when neither side is priced. */
+/** Returns null when findVolumeSide does. */
 export function getSwapValues(
   pricing: Pricing,
   pool: PoolSnapshot,
   totals: SwapTotals,
 ): SwapValues | null {
-  const side =
-    getTrustRank(pricing, pool.token0) >= getTrustRank(pricing, pool.token1)
-      ? 'token0'
-      : 'token1';
-  const unitValueUsd = getUsdValue(pricing.prices, pool[side], 1);
-  if (unitValueUsd === null) {
+  const side = findVolumeSide(pricing, pool);
+  const unitValueUsd = side && getUsdValue(pricing.prices, pool[side], 1);
+  if (side === null || unitValueUsd === null) {
     return null;
   }
+  const { volume, providerFees } = totals[side];
   return {
-    volumeUsd: totals[side].volume * unitValueUsd,
-    feesUsd: totals[side].providerFees * unitValueUsd,
+    volumeUsd: volume * unitValueUsd,
+    // At a fee near 100%, fees paid in the other token are up to a million times the output.
+    feesUsd: Math.min(providerFees, volume) * unitValueUsd,
   };
 }
 

@@ -11,7 +11,11 @@ import { logger } from 'firebase-functions/logger';
 import { savePoolRefreshState } from '../../../backend/src/db/poolRefreshStates';
 import { refreshNetworkPools } from '../../../backend/src/services/pools/refreshNetworkPools';
 import { buildPool, NOW } from '../../fixtures';
-import { buildAddress, buildPoolSnapshot } from '../../fixtures/poolSnapshot';
+import {
+  buildAddress,
+  buildPoolSnapshot,
+  buildUnlistedToken,
+} from '../../fixtures/poolSnapshot';
 import { createTestContext, type TestContext } from '../support';
 import { findCachedPool, refreshAfter } from './poolCache';
 
@@ -121,6 +125,23 @@ describe('24-hour volume', () => {
       tvlUsd: expect.closeTo(1_000_000),
       volume24hUsd: null,
     });
+  });
+
+  it('is unknown for a pool without a listed token', async () => {
+    const token0 = buildUnlistedToken(1);
+    const unlistedPool = buildPoolSnapshot({
+      poolAddress: buildAddress(3),
+      token0,
+      token1: buildUnlistedToken(2),
+    });
+    context.poolReader.listedPairPools = [
+      buildPoolSnapshot({ token0 }),
+      unlistedPool,
+    ];
+
+    await refreshNetworkPools(context, 'base');
+
+    expect(await getVolume(unlistedPool)).toBeNull();
   });
 
   it('is unknown while the day is only partly counted', async () => {

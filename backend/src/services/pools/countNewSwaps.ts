@@ -1,6 +1,7 @@
 import {
   appendSegment,
   EMPTY_SWAP_LEDGER,
+  findVolumeSide,
   getSwapValues,
   HOUR_MS,
   MINUTE_MS,
@@ -46,7 +47,7 @@ function recordSegment(
 }
 
 /**
- * Advances each priced pool's ledger from its cursor to the head block. A new
+ * Advances each pool's ledger from its cursor to the head block. A new
  * pool starts a day back. After a failed read, the ledgers keep the hours that
  * were completed, and the next run resumes from there.
  */
@@ -63,7 +64,7 @@ export async function countNewSwaps(
     closingTicks: [],
   }));
   const pricedActivities = activities.filter(
-    ({ pool }) => pool.tvlUsd !== null,
+    ({ pool }) => findVolumeSide(pricing, pool) !== null,
   );
   // Newest cursor first, so that a slow backfill never delays the pools that are up to date.
   const cursors = uniq(
