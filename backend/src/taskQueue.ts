@@ -11,7 +11,7 @@ export type Task<Payload extends object> = {
   /** The name under which createFunctions exports the task. */
   name: string;
   payloadSchema: z.ZodType<Payload>;
-  options: TaskQueueOptions;
+  options: TaskQueueOptions & { timeoutSeconds: number };
   run: (context: BackendContext, payload: Payload) => Promise<unknown>;
 };
 
@@ -24,7 +24,11 @@ export interface TaskQueue {
 
 export function createCloudTaskQueue(functions: Functions): TaskQueue {
   return {
-    enqueue: (task, payload) => functions.taskQueue(task.name).enqueue(payload),
+    enqueue: (task, payload) =>
+      functions.taskQueue(task.name).enqueue(payload, {
+        // Cloud Tasks counts an attempt as failed after 10 minutes by default, even while it runs.
+        dispatchDeadlineSeconds: task.options.timeoutSeconds,
+      }),
   };
 }
 
