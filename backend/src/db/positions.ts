@@ -1,5 +1,9 @@
 import { performanceCheckpointSchema, positionSchema } from '@rangebell/core';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type {
+  DocumentSnapshot,
+  Firestore,
+  Transaction,
+} from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import { createConverter } from './converter';
 import { getUserRef } from './users';
@@ -22,6 +26,13 @@ export function getPositionsCollection(db: Firestore, userId: string) {
     .withConverter(positionConverter);
 }
 
+/** A malformed document counts as missing, so that the next commit replaces it. */
+function parsePositions(snapshots: DocumentSnapshot[]): StoredPosition[] {
+  return snapshots.flatMap(
+    snapshot => storedPositionSchema.safeParse(snapshot.data()).data ?? [],
+  );
+}
+
 /** Omits the ids that have no document. */
 export async function readPositions(
   db: Firestore,
@@ -32,11 +43,11 @@ export async function readPositions(
   if (positionIds.length === 0) {
     return [];
   }
-  const collection = getPositionsCollection(db, userId);
+  const collection = getPositionsCollection(db, userId).withConverter(null);
   const snapshots = await transaction.getAll(
     ...positionIds.map(id => collection.doc(id)),
   );
-  return snapshots.flatMap(snapshot => snapshot.data() ?? []);
+  return parsePositions(snapshots);
 }
 
 export function queryWalletPositions(db: Firestore, key: WalletKey) {
@@ -45,4 +56,13 @@ export function queryWalletPositions(db: Firestore, key: WalletKey) {
     '==',
     key.address,
   );
+}
+
+export async function readWalletPositions(
+  db: Firestore,
+  transaction: Transaction,
+  key: WalletKey,
+): Promise<StoredPosition[]> {
+  const query = queryWalletPositions(db, key).withConverter(null);
+  return parsePositions((await transaction.get(query)).docs);
 }

@@ -1,5 +1,10 @@
 import { range } from 'es-toolkit';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type {
+  DocumentSnapshot,
+  Firestore,
+  Transaction,
+} from 'firebase-admin/firestore';
+import { z } from 'zod';
 import { getUserRef } from './users';
 import type { WalletKey } from './wallets';
 
@@ -9,6 +14,15 @@ const PAGE_SIZE_BYTES = 1_000_000;
 /** A watch record holds page 0 itself, so that a typical wallet costs one read. */
 type PageHeader = { firstPage: Buffer; pageCount: number };
 
+type PagedRecord = WalletKey & { pageCount: number };
+
+const pageCountSchema = z.int().positive().catch(1);
+
+/** Does not throw, so that a malformed record can be replaced or deleted. */
+export function getPageCount(record: DocumentSnapshot): number {
+  return pageCountSchema.parse(record.get('pageCount'));
+}
+
 /** `users/{userId}/watchPages/{address}-{index}`. Server only. */
 function getPageRef(db: Firestore, key: WalletKey, index: number) {
   return getUserRef(db, key.userId)
@@ -16,26 +30,23 @@ function getPageRef(db: Firestore, key: WalletKey, index: number) {
     .doc(`${key.address}-${index}`);
 }
 
-export async function readPages(
+export async function readExtraPages(
   db: Firestore,
   transaction: Transaction,
-  header: WalletKey & PageHeader,
-): Promise<Buffer> {
+  stored: PagedRecord,
+): Promise<Buffer[]> {
   const pages = await Promise.all(
-    range(1, header.pageCount).map(index =>
-      transaction.get(getPageRef(db, header, index)),
+    range(1, stored.pageCount).map(index =>
+      transaction.get(getPageRef(db, stored, index)),
     ),
   );
-  return Buffer.concat([
-    header.firstPage,
-    ...pages.map(page => page.get('bytes')),
-  ]);
+  return pages.map(page => page.get('bytes'));
 }
 
 export function deletePages(
   db: Firestore,
   transaction: Transaction,
-  stored: WalletKey & { pageCount: number },
+  stored: PagedRecord,
   startIndex = 1,
 ): void {
   for (const index of range(startIndex, stored.pageCount)) {
@@ -46,7 +57,7 @@ export function deletePages(
 export function replacePages(
   db: Firestore,
   transaction: Transaction,
-  stored: WalletKey & { pageCount: number },
+  stored: PagedRecord,
   bytes: Buffer,
 ): PageHeader {
   const pageCount = Math.ceil(bytes.length / PAGE_SIZE_BYTES);

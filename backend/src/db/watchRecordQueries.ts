@@ -5,24 +5,23 @@ import {
   type QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
 import { splitInFilter } from './queryByValues';
-import type { WalletKey } from './wallets';
+import { walletKeySchema, type WalletKey } from './wallets';
+import { getPageCount } from './watchPages';
 import {
   decodeWatchRecord,
   getWatchRecordsCollection,
   readWatchRecord,
-  watchHeaderConverter,
   type CheckSchedule,
-  type WatchHeader,
   type WatchRecord,
 } from './watchRecords';
 
-/** A malformed record becomes an entry of `errors`, so that it cannot block the others. */
-export type WatchRecordList = { records: WatchRecord[]; errors: unknown[] };
+export type WatchSummary = WalletKey &
+  Pick<WatchRecord, 'schedule' | 'positionCount'>;
 
-export type WatchSummary = Pick<
-  WatchHeader,
-  'userId' | 'address' | 'schedule' | 'positionCount'
->;
+/** Decoded on demand, so that a large or malformed record does not affect the others. */
+export type LazyWatchRecord = WatchSummary & {
+  load: () => Promise<WatchRecord | null>;
+};
 
 export function findWatchRecord(
   db: Firestore,
@@ -35,35 +34,37 @@ export function findWatchRecord(
   );
 }
 
-async function loadWatchRecord(snapshot: QueryDocumentSnapshot<WatchHeader>) {
-  const header = snapshot.data();
-  return header.pageCount === 1
-    ? decodeWatchRecord(header)
-    : findWatchRecord(snapshot.ref.firestore, header);
-}
-
-async function listWatchRecords(
-  ...queries: Query<WatchHeader>[]
-): Promise<WatchRecordList> {
-  const snapshots = await Promise.all(queries.map(query => query.get()));
-  const results = await Promise.allSettled(
-    snapshots.flatMap(snapshot => snapshot.docs).map(loadWatchRecord),
-  );
+function toWatchSummary(snapshot: QueryDocumentSnapshot): WatchSummary {
   return {
-    records: results
-      .filter(result => result.status === 'fulfilled')
-      .flatMap(result => result.value ?? []),
-    errors: results
-      .filter(result => result.status === 'rejected')
-      .map(result => result.reason),
+    ...walletKeySchema.parse({
+      userId: snapshot.ref.parent.parent?.id,
+      address: snapshot.id,
+    }),
+    schedule: snapshot.get('schedule'),
+    positionCount: snapshot.get('positionCount'),
   };
 }
 
+function toLazyRecord(snapshot: QueryDocumentSnapshot): LazyWatchRecord {
+  const summary = toWatchSummary(snapshot);
+  return {
+    ...summary,
+    load: async () =>
+      getPageCount(snapshot) === 1
+        ? decodeWatchRecord(snapshot)
+        : findWatchRecord(snapshot.ref.firestore, summary),
+  };
+}
+
+async function listWatchRecords(
+  ...queries: Query[]
+): Promise<LazyWatchRecord[]> {
+  const snapshots = await Promise.all(queries.map(query => query.get()));
+  return snapshots.flatMap(snapshot => snapshot.docs).map(toLazyRecord);
+}
+
 function queryBySchedule(db: Firestore, schedules: CheckSchedule[]) {
-  return db
-    .collectionGroup('watchRecords')
-    .withConverter(watchHeaderConverter)
-    .where('schedule', 'in', schedules);
+  return db.collectionGroup('watchRecords').where('schedule', 'in', schedules);
 }
 
 /** startKey is inclusive and endKey is exclusive. */
@@ -71,7 +72,7 @@ export function listRecordsInKeyRange(
   db: Firestore,
   schedules: CheckSchedule[],
   { startKey, endKey }: { startKey: number; endKey: number },
-): Promise<WatchRecordList> {
+): Promise<LazyWatchRecord[]> {
   return listWatchRecords(
     queryBySchedule(db, schedules)
       .where('shardKey', '>=', startKey)
@@ -82,7 +83,7 @@ export function listRecordsInKeyRange(
 export function listRegularRecordsByShardKey(
   db: Firestore,
   shardKeys: number[],
-): Promise<WatchRecordList> {
+): Promise<LazyWatchRecord[]> {
   return listWatchRecords(
     ...splitInFilter(queryBySchedule(db, ['regular']), 'shardKey', shardKeys),
   );
@@ -91,7 +92,7 @@ export function listRegularRecordsByShardKey(
 export function listRegularRecordsOfUser(
   db: Firestore,
   userId: string,
-): Promise<WatchRecordList> {
+): Promise<LazyWatchRecord[]> {
   return listWatchRecords(
     getWatchRecordsCollection(db, userId).where('schedule', '==', 'regular'),
   );
@@ -118,12 +119,7 @@ export async function listWatchSummaries(
     .orderBy('walletCreateTime')
     .select('address', 'schedule', 'positionCount')
     .get();
-  return snapshot.docs.map(document => ({
-    userId,
-    address: document.get('address'),
-    schedule: document.get('schedule'),
-    positionCount: document.get('positionCount'),
-  }));
+  return snapshot.docs.map(toWatchSummary);
 }
 
 /** Costs one read per 1,000 wallets. */

@@ -4,10 +4,13 @@ import {
   userSchema,
   type NetworkId,
 } from '@rangebell/core';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type {
+  DocumentSnapshot,
+  Firestore,
+  Transaction,
+} from 'firebase-admin/firestore';
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
-import { createConverter } from './converter';
 import {
   EMPTY_NETWORK_WATCH,
   networkWatchSchema,
@@ -16,7 +19,12 @@ import {
 import { createPackedSchema } from './packedSchema';
 import { getUserRef } from './users';
 import { walletKeySchema, type WalletKey } from './wallets';
-import { deletePages, readPages, replacePages } from './watchPages';
+import {
+  deletePages,
+  getPageCount,
+  readExtraPages,
+  replacePages,
+} from './watchPages';
 
 /** `users/{userId}/watchRecords/{address}`. Server only. */
 const watchHeaderSchema = walletKeySchema.extend({
@@ -32,7 +40,7 @@ const watchHeaderSchema = walletKeySchema.extend({
   pageCount: z.int(),
   firstPage: z.custom<Buffer>(Buffer.isBuffer),
 });
-export type WatchHeader = z.output<typeof watchHeaderSchema>;
+type WatchHeader = z.output<typeof watchHeaderSchema>;
 export type CheckSchedule = WatchHeader['schedule'];
 
 const packedNetworksSchema = createPackedSchema(
@@ -44,12 +52,15 @@ export type WatchRecord = Omit<WatchHeader, 'firstPage'> & {
   networks: z.output<typeof packedNetworksSchema>;
 };
 
-export const watchHeaderConverter = createConverter(watchHeaderSchema);
+export class MalformedWatchRecordError extends Error {
+  constructor(cause: unknown) {
+    super('The watch record cannot be decoded', { cause });
+    this.name = 'MalformedWatchRecordError';
+  }
+}
 
 export function getWatchRecordsCollection(db: Firestore, userId: string) {
-  return getUserRef(db, userId)
-    .collection('watchRecords')
-    .withConverter(watchHeaderConverter);
+  return getUserRef(db, userId).collection('watchRecords');
 }
 
 export function getWatchRecordRef(db: Firestore, key: WalletKey) {
@@ -73,10 +84,16 @@ export function updateNetworkWatch(
 }
 
 export function decodeWatchRecord(
-  { firstPage, ...fields }: WatchHeader,
-  bytes = firstPage,
+  snapshot: DocumentSnapshot,
+  extraPages: Buffer[] = [],
 ): WatchRecord {
-  return { ...fields, networks: packedNetworksSchema.decode(bytes) };
+  try {
+    const { firstPage, ...fields } = watchHeaderSchema.parse(snapshot.data());
+    const bytes = Buffer.concat([firstPage, ...extraPages]);
+    return { ...fields, networks: packedNetworksSchema.decode(bytes) };
+  } catch (error) {
+    throw new MalformedWatchRecordError(error);
+  }
 }
 
 export async function readWatchRecord(
@@ -84,10 +101,15 @@ export async function readWatchRecord(
   transaction: Transaction,
   key: WalletKey,
 ): Promise<WatchRecord | null> {
-  const header = (await transaction.get(getWatchRecordRef(db, key))).data();
-  return header
-    ? decodeWatchRecord(header, await readPages(db, transaction, header))
-    : null;
+  const snapshot = await transaction.get(getWatchRecordRef(db, key));
+  if (!snapshot.exists) {
+    return null;
+  }
+  const pageCount = getPageCount(snapshot);
+  return decodeWatchRecord(
+    snapshot,
+    await readExtraPages(db, transaction, { ...key, pageCount }),
+  );
 }
 
 /** Returns the record with its positionCount and pageCount brought up to date. */
@@ -103,15 +125,19 @@ export function writeWatchRecord(
     watch => watch.entries.length,
   );
   const header = { ...fields, positionCount, pageCount };
-  transaction.set(getWatchRecordRef(db, header), { ...header, firstPage });
+  transaction.set(
+    getWatchRecordRef(db, header),
+    watchHeaderSchema.encode({ ...header, firstPage }),
+  );
   return { ...header, networks };
 }
 
 export function deleteWatchRecord(
   db: Firestore,
   transaction: Transaction,
-  header: WatchHeader,
+  key: WalletKey,
+  snapshot: DocumentSnapshot,
 ): void {
-  deletePages(db, transaction, header);
-  transaction.delete(getWatchRecordRef(db, header));
+  deletePages(db, transaction, { ...key, pageCount: getPageCount(snapshot) });
+  transaction.delete(snapshot.ref);
 }

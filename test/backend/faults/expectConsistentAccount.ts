@@ -8,7 +8,6 @@ import {
 } from '@rangebell/core';
 import { pick, sortBy } from 'es-toolkit';
 import { getWalletsCollection } from '../../../backend/src/db/wallets';
-import { listRegularRecordsOfUser } from '../../../backend/src/db/watchRecordQueries';
 import {
   getNetworkWatch,
   type WatchRecord,
@@ -17,6 +16,7 @@ import {
   listDocuments,
   listFolderItems,
   listPositions,
+  listWatchRecords,
   type TestContext,
 } from '../support';
 
@@ -68,7 +68,7 @@ export async function expectConsistentAccount(
   const addresses = wallets.map(wallet => wallet.address);
   const positions = normalize(await listPositions(context, userId));
   const items = await listFolderItems(context, userId);
-  const { records } = await listRegularRecordsOfUser(context.db, userId);
+  const records = await listWatchRecords(context, userId);
 
   expect(wallets.filter(wallet => wallet.scanState !== 'done')).toEqual([]);
   expect(records.map(record => record.address)).toEqual(addresses);

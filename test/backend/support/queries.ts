@@ -4,6 +4,7 @@ import { getFolderItemsCollection } from '../../../backend/src/db/folderItems';
 import { getPositionsCollection } from '../../../backend/src/db/positions';
 import { getUserRef } from '../../../backend/src/db/users';
 import { getWalletRef } from '../../../backend/src/db/wallets';
+import { listRegularRecordsOfUser } from '../../../backend/src/db/watchRecordQueries';
 import { USER_ID } from '../../fixtures';
 import { WALLET } from './actions';
 import type { TestContext } from './createTestContext';
@@ -20,6 +21,15 @@ export function listPositions({ db }: BackendContext, userId = USER_ID) {
 
 export function listFolderItems({ db }: BackendContext, userId = USER_ID) {
   return listDocuments(getFolderItemsCollection(db, userId));
+}
+
+export async function listWatchRecords(
+  { db }: BackendContext,
+  userId = USER_ID,
+) {
+  const lazyRecords = await listRegularRecordsOfUser(db, userId);
+  const records = await Promise.all(lazyRecords.map(record => record.load()));
+  return records.filter(record => record !== null);
 }
 
 export async function findPosition({ db }: BackendContext, positionId: string) {

@@ -1,13 +1,12 @@
 import { createHash } from 'node:crypto';
 import { MAX_POSITIONS_PER_WALLET } from '@rangebell/core';
 import { range } from 'es-toolkit';
-import { listRegularRecordsOfUser } from '../../../backend/src/db/watchRecordQueries';
 import { getWalletRef } from '../../../backend/src/db/wallets';
 import { removeWalletData } from '../../../backend/src/services/wallets/removeWalletData';
-import { USER_ID } from '../../fixtures';
 import {
   addWallet,
   listCollectionIds,
+  listWatchRecords,
   replaceEntries,
   WALLET,
   type TestContext,
@@ -34,7 +33,7 @@ beforeEach(async () => {
 });
 
 test('a watch record over 1 MiB is stored in pages and read back whole', async () => {
-  const { records } = await listRegularRecordsOfUser(context.db, USER_ID);
+  const records = await listWatchRecords(context);
   const entries = records[0]?.networks.base?.entries;
 
   expect(records[0]?.pageCount).toBe(2);

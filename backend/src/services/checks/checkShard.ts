@@ -16,10 +16,10 @@ import {
 import { logSession } from '../sync/logSession';
 import {
   createSyncSession,
-  unwrapRecords,
   type SyncOptions,
   type SyncSession,
 } from '../sync/syncSession';
+import { loadRecords } from '../wallets/loadRecords';
 import { isLargeWallet } from '../sync/syncWallet';
 import { findChangedRecords } from './findChangedRecords';
 import { isThrottledCheckDue } from './periods';
@@ -100,7 +100,7 @@ export async function checkShard(
   const schedules: CheckSchedule[] = isThrottledCheckDue(shard.scheduledAt)
     ? ['regular', 'throttled']
     : ['regular'];
-  const records = unwrapRecords(
+  const records = await loadRecords(
     session,
     await listRecordsInKeyRange(context.db, schedules, getShardKeyRange(shard)),
   );

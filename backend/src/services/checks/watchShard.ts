@@ -17,10 +17,10 @@ import { logSession } from '../sync/logSession';
 import {
   createReadOptions,
   createSyncSession,
-  unwrapRecords,
   type SyncOptions,
   type SyncSession,
 } from '../sync/syncSession';
+import { loadRecords } from '../wallets/loadRecords';
 import { mayHaveChangedZone } from './needsSync';
 import { getShardKey, type Shard } from '../shards/shards';
 import { syncChangedRecords } from './syncChangedRecords';
@@ -44,7 +44,7 @@ async function listRecordsOfOwners(
     session.context.db,
     owners.map(getShardKey),
   );
-  return unwrapRecords(session, list);
+  return loadRecords(session, list);
 }
 
 async function watchNetwork(

@@ -4,13 +4,11 @@ import {
   type ReadOptions,
   type TokenPrices,
 } from '@rangebell/core';
-import { memoize, sumBy, TimeoutError } from 'es-toolkit';
+import { memoize, TimeoutError } from 'es-toolkit';
 import pLimit, { type Limit } from 'p-limit';
 import type { BackendContext } from '../../context';
 import { getNetworkCheckRef } from '../../db/networkChecks';
 import type { WalletKey } from '../../db/wallets';
-import type { WatchRecordList } from '../../db/watchRecordQueries';
-import type { WatchRecord } from '../../db/watchRecords';
 import { getTokenPrices } from '../pools/getTokenPrices';
 import {
   runWalletTransaction,
@@ -87,14 +85,18 @@ export function runSerialTransaction<Result>(
   return withLock(() => runWalletTransaction(session.context, wallet, update));
 }
 
-/** Returns the records of a query result and adds it to the session's stats. */
-export function unwrapRecords(
+/** Adds a rejection to the session's stats and returns null, so that the other work continues. */
+export async function catchFailure<Result>(
   { stats }: SyncSession,
-  { records, errors }: WatchRecordList,
-): WatchRecord[] {
-  stats.positionCount += sumBy(records, record => record.positionCount);
-  stats.failures.push(...errors.map(error => ({ error })));
-  return records;
+  work: Promise<Result>,
+  network?: NetworkId,
+): Promise<Result | null> {
+  try {
+    return await work;
+  } catch (error) {
+    stats.failures.push({ network, error });
+    return null;
+  }
 }
 
 /** Throws once the session has run for maxDurationMs. */

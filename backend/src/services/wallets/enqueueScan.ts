@@ -1,12 +1,13 @@
 import { NETWORK_IDS, type NetworkId } from '@rangebell/core';
 import type { BackendContext } from '../../context';
+import type { WatchSummary } from '../../db/watchRecordQueries';
 import { getNetworkWatch, type WatchRecord } from '../../db/watchRecords';
 import { scanThrottledWalletTask } from '../../tasks/scanThrottledWallet';
 import { scanWalletTask } from '../../tasks/scanWallet';
 
 export function enqueueScan(
   { taskQueue, getNow }: BackendContext,
-  { userId, address, schedule }: WatchRecord,
+  { userId, address, schedule }: WatchSummary,
   networks: NetworkId[],
   { rewriteFigures = false } = {},
 ): Promise<void> {

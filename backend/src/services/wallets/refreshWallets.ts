@@ -12,16 +12,13 @@ import { consumeRateLimit, type RateLimit } from '../account/consumeRateLimit';
 import { resumeAccount } from '../budget/idleAccounts';
 import { enqueueScan, isScanOutstanding } from './enqueueScan';
 import { listFailedNetworks, logSession } from '../sync/logSession';
-import {
-  createSyncSession,
-  unwrapRecords,
-  type SyncSession,
-} from '../sync/syncSession';
+import { createSyncSession, type SyncSession } from '../sync/syncSession';
 import {
   deliverSessionAlerts,
   isLargeWallet,
   syncWallet,
 } from '../sync/syncWallet';
+import { loadRecords } from './loadRecords';
 
 const MAX_CONCURRENT_WALLETS = 10;
 
@@ -84,13 +81,13 @@ export async function refreshWallets(
   const session = createSyncSession(context, {
     readTimeoutMs: READ_TIMEOUT_MS,
     maxDurationMs: MAX_DURATION_MS,
-    rewriteFigures: await canRewriteFigures(context, userId, list.records),
+    rewriteFigures: false,
   });
+  const records = await loadRecords(session, list);
+  session.rewriteFigures = await canRewriteFigures(context, userId, records);
   const limit = pLimit(MAX_CONCURRENT_WALLETS);
   await Promise.all(
-    unwrapRecords(session, list).map(record =>
-      limit(() => refreshWallet(session, record)),
-    ),
+    records.map(record => limit(() => refreshWallet(session, record))),
   );
   await deliverSessionAlerts(session, userId);
   logSession(session, 'refreshPosition');

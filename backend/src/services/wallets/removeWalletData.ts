@@ -49,13 +49,15 @@ async function purgeNextBatch(
     transaction.get(getWalletRef(db, key)),
     transaction.get(getWatchRecordRef(db, key)),
   ]);
-  const header = record.data();
-  if (!header || header.walletCreateTime === getWalletCreateTime(wallet)) {
+  if (
+    !record.exists ||
+    record.get('walletCreateTime') === getWalletCreateTime(wallet)
+  ) {
     return false;
   }
   const hasMore = await deletePositionBatch(db, transaction, key);
   if (!hasMore) {
-    deleteWatchRecord(db, transaction, header);
+    deleteWatchRecord(db, transaction, key, record);
   }
   return hasMore;
 }

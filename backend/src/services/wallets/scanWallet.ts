@@ -1,8 +1,9 @@
 import { MINUTE_MS, networkIdSchema } from '@rangebell/core';
 import { z } from 'zod';
 import type { BackendContext } from '../../context';
-import { walletKeySchema } from '../../db/wallets';
+import { walletKeySchema, type WalletKey } from '../../db/wallets';
 import { findWatchRecord } from '../../db/watchRecordQueries';
+import { MalformedWatchRecordError } from '../../db/watchRecords';
 import { applyWorkBudget } from '../budget/workBudget';
 import { logSession } from '../sync/logSession';
 import { createSyncSession } from '../sync/syncSession';
@@ -11,6 +12,7 @@ import {
   isLargeWallet,
   syncWallet,
 } from '../sync/syncWallet';
+import { rebuildWatchRecord } from './rebuildWatchRecord';
 
 const SCAN_READ_TIMEOUT_MS = 2 * MINUTE_MS;
 
@@ -21,12 +23,23 @@ export const scanRequestSchema = walletKeySchema.extend({
 });
 export type ScanRequest = z.output<typeof scanRequestSchema>;
 
+async function findOrRebuildRecord({ db }: BackendContext, key: WalletKey) {
+  try {
+    return await findWatchRecord(db, key);
+  } catch (error) {
+    if (error instanceof MalformedWatchRecordError) {
+      return rebuildWatchRecord(db, key);
+    }
+    throw error;
+  }
+}
+
 /** Syncs a wallet's networks in parallel. Each result is stored as soon as it arrives. */
 export async function scanWallet(
   context: BackendContext,
   request: ScanRequest,
 ): Promise<void> {
-  const record = await findWatchRecord(context.db, request);
+  const record = await findOrRebuildRecord(context, request);
   if (!record) {
     return;
   }

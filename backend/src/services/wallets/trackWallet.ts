@@ -14,10 +14,10 @@ import {
   writeWatchRecord,
   type WatchRecord,
 } from '../../db/watchRecords';
-import { getShardKey } from '../shards/shards';
+import { MAX_REGULAR_WALLETS } from '../budget/workBudget';
+import { createEmptyRecord } from './createEmptyRecord';
 import { enqueueOutstandingScan } from './enqueueScan';
 import { purgeDeletedWallet } from './removeWalletData';
-import { MAX_REGULAR_WALLETS } from '../budget/workBudget';
 
 const MAX_PENDING_MS = MINUTE_MS;
 const MAX_PENDING_WALLETS_PER_PASS = 100;
@@ -39,18 +39,15 @@ async function createWatchRecord(
     return null;
   }
   transaction.update(wallet.ref, { scanState: 'scanning', throttled });
-  return writeWatchRecord(db, transaction, {
-    ...key,
-    walletCreateTime,
-    shardKey: getShardKey(key.address),
-    schedule: throttled ? 'throttled' : 'regular',
-    pausedAt: null,
-    pausedMs: 0,
-    nearEdgePercent: user.get('nearEdgePercent') ?? null,
-    positionCount: 0,
-    pageCount: 0,
-    networks: {},
-  });
+  return writeWatchRecord(
+    db,
+    transaction,
+    createEmptyRecord(key, {
+      walletCreateTime,
+      schedule: throttled ? 'throttled' : 'regular',
+      nearEdgePercent: user.get('nearEdgePercent') ?? null,
+    }),
+  );
 }
 
 /** Starts watching a new wallet and queues its first scan. Idempotent. */
