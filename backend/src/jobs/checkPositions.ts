@@ -1,3 +1,4 @@
+import { CHECK_PERIOD_MS, MINUTE_MS } from '@rangebell/core';
 import { onSchedule } from 'firebase-functions/scheduler';
 import type { GetContext } from '../context';
 import { startCheckPass } from '../services/checks/startPass';
@@ -5,7 +6,7 @@ import { startCheckPass } from '../services/checks/startPass';
 export function defineCheckPositions(getContext: GetContext) {
   return onSchedule(
     {
-      schedule: '*/5 * * * *',
+      schedule: `*/${CHECK_PERIOD_MS / MINUTE_MS} * * * *`,
       maxInstances: 2,
       memory: '512MiB',
       timeoutSeconds: 120,

@@ -1,6 +1,7 @@
+import { CHECK_PERIOD_MS } from '@rangebell/core';
 import type { GetContext } from '../context';
 import { checkShard } from '../services/checks/checkShard';
-import { CHECK_PERIOD_MS, dropOlderThan } from '../services/checks/periods';
+import { dropOlderThan } from '../services/checks/periods';
 import { shardSchema, type Shard } from '../services/shards/shards';
 import { defineTask, type Task } from '../taskQueue';
 
@@ -10,7 +11,7 @@ export const checkShardTask: Task<Shard> = {
   options: {
     maxInstances: 50,
     concurrency: 1,
-    // A typical shard needs a quarter of this. The rest is for one with a very large wallet.
+    // A typical shard needs a quarter of this. The rest is for a wallet that has just become large.
     memory: '1GiB',
     timeoutSeconds: 300,
     rateLimits: { maxConcurrentDispatches: 50 },

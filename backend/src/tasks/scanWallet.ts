@@ -1,5 +1,6 @@
+import { CHECK_PERIOD_MS } from '@rangebell/core';
 import type { GetContext } from '../context';
-import { CHECK_PERIOD_MS, dropOlderThan } from '../services/checks/periods';
+import { dropOlderThan } from '../services/checks/periods';
 import {
   scanRequestSchema,
   scanWallet,

@@ -1,9 +1,8 @@
-import { HOUR_MS, MINUTE_MS } from '@rangebell/core';
+import { CHECK_PERIOD_MS, HOUR_MS, MINUTE_MS } from '@rangebell/core';
 import { logger } from 'firebase-functions/logger';
 import type { BackendContext } from '../../context';
 
 export const WATCH_PERIOD_MS = MINUTE_MS;
-export const CHECK_PERIOD_MS = 5 * MINUTE_MS;
 export const THROTTLED_CHECK_PERIOD_MS = HOUR_MS;
 
 export function isThrottledCheckDue(scheduledAt: number): boolean {
