@@ -16,6 +16,7 @@ import { defineCheckPositions } from './jobs/checkPositions';
 import { defineRefreshPools } from './jobs/refreshPools';
 import { defineReviewAccounts } from './jobs/reviewAccounts';
 import { defineWatchPools } from './jobs/watchPools';
+import { defineCheckLargeWallet } from './tasks/checkLargeWallet';
 import { defineCheckShard } from './tasks/checkShard';
 import { defineDeliverAlerts } from './tasks/deliverAlerts';
 import { defineRefreshNetworkPools } from './tasks/refreshNetworkPools';
@@ -51,6 +52,7 @@ export function createFunctions(getContext: GetContext) {
     watchPools: defineWatchPools(getContext),
 
     // Task queues
+    checkLargeWallet: defineCheckLargeWallet(getContext),
     checkShard: defineCheckShard(getContext),
     deliverAlerts: defineDeliverAlerts(getContext),
     refreshNetworkPools: defineRefreshNetworkPools(getContext),

@@ -5,10 +5,10 @@ function getScheduleRef(db: Firestore) {
   return db.collection('schedules').doc('checkPositions');
 }
 
-/** The number of shards of the last full check, or 0 before the first. */
+/** The number of shards of the last full check, or 1 before the first. */
 export async function readShardCount(db: Firestore): Promise<number> {
   const snapshot = await getScheduleRef(db).get();
-  return snapshot.get('shardCount') ?? 0;
+  return snapshot.get('shardCount') ?? 1;
 }
 
 export async function saveShardCount(

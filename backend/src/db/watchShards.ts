@@ -28,6 +28,11 @@ const poolsByNetworkSchema = z.partialRecord(
   createPackedSchema(z.array(watchedPoolSchema)),
 );
 
+type PoolsByNetwork = z.output<typeof poolsByNetworkSchema>;
+
+/** The scheduled time of the last pass in which the shard compared each network. */
+const checkTimesSchema = z.partialRecord(networkIdSchema, z.number());
+
 type ShardNetwork = { shardIndex: number; network: NetworkId };
 
 /** `watchShards/{shardIndex}`. Server only. */
@@ -43,9 +48,9 @@ function decodeShard(snapshot: DocumentSnapshot) {
   return poolsByNetworkSchema.parse(snapshot.get('networks') ?? {});
 }
 
-function encodeShard(network: NetworkId, pools: WatchedPool[], now: number) {
+function encodeShard(pools: PoolsByNetwork, now: number) {
   return {
-    networks: poolsByNetworkSchema.encode({ [network]: pools }),
+    networks: poolsByNetworkSchema.encode(pools),
     expiresAt: new Date(now + RETENTION_MS),
   };
 }
@@ -60,27 +65,53 @@ export async function saveWatchedPools(
   pools: WatchedPool[],
   now: number,
 ): Promise<void> {
-  await getShardRef(db, shardIndex).set(encodeShard(network, pools, now), {
-    merge: true,
-  });
+  await getShardRef(db, shardIndex).set(
+    encodeShard({ [network]: pools }, now),
+    {
+      merge: true,
+    },
+  );
 }
 
+/** A network that `update` omits keeps its pools. */
 export function updateWatchedPools(
   db: Firestore,
-  { shardIndex, network }: ShardNetwork,
-  update: (pools: WatchedPool[]) => WatchedPool[],
+  shardIndex: number,
+  update: (stored: PoolsByNetwork) => PoolsByNetwork,
   now: number,
 ): Promise<void> {
   const ref = getShardRef(db, shardIndex);
   return db.runTransaction(async transaction => {
-    const pools = decodeShard(await transaction.get(ref))[network] ?? [];
-    transaction.set(ref, encodeShard(network, update(pools), now), {
+    const stored = decodeShard(await transaction.get(ref));
+    transaction.set(ref, encodeShard(update(stored), now), {
       merge: true,
     });
   });
 }
 
-/** The pools of all open positions, as of the last full check. */
+export async function saveShardCheckTime(
+  db: Firestore,
+  shardIndex: number,
+  networks: NetworkId[],
+  scheduledAt: number,
+): Promise<void> {
+  const checkTimes = Object.fromEntries(
+    networks.map(network => [network, scheduledAt]),
+  );
+  await getShardRef(db, shardIndex).set(
+    { checkTimes },
+    { mergeFields: networks.map(network => `checkTimes.${network}`) },
+  );
+}
+
+export async function readShardCheckTimes(db: Firestore, shardIndex: number) {
+  const [shard] = await db.getAll(getShardRef(db, shardIndex), {
+    fieldMask: ['checkTimes'],
+  });
+  return checkTimesSchema.parse(shard?.get('checkTimes') ?? {});
+}
+
+/** The pools of all open positions. */
 export async function listTrackedPools(
   db: Firestore,
   network: NetworkId,

@@ -1,6 +1,8 @@
 import { logger } from 'firebase-functions/logger';
 import { range } from 'es-toolkit';
 import { getWatchRecordRef } from '../../../backend/src/db/watchRecords';
+import { readWatchedPools } from '../../../backend/src/db/watchShards';
+import { checkLargeWallet } from '../../../backend/src/services/checks/checkLargeWallet';
 import { checkShard } from '../../../backend/src/services/checks/checkShard';
 import { listShards } from '../../../backend/src/services/shards/shards';
 import { refreshWallets } from '../../../backend/src/services/wallets/refreshWallets';
@@ -21,6 +23,7 @@ import { buildWatchEntry } from '../support/builders';
 import { delayNextRead, setUpAccount, waitUntil } from '../support/jestSupport';
 
 const OTHER_USER_ID = 'user-2';
+const ONLY_SHARD = { shardIndex: 0, shardCount: 1, scheduledAt: NOW };
 
 let context: TestContext;
 let positionId: string;
@@ -112,18 +115,41 @@ test('a malformed record does not block the others', async () => {
   ]);
 });
 
-test('a large wallet that changed is synced in a task of its own', async () => {
-  await replaceEntries(
-    context,
-    WALLET,
-    range(2001).map(() => buildWatchEntry()),
+describe('a large wallet', () => {
+  beforeEach(() =>
+    replaceEntries(
+      context,
+      WALLET,
+      range(2001).map(() => buildWatchEntry()),
+    ),
   );
 
-  await checkShard(context, { shardIndex: 0, shardCount: 1, scheduledAt: NOW });
+  test('is compared in a task of its own', async () => {
+    const listCheckedOwners = spyOnCheckedOwners();
 
-  expect(context.taskQueue.pendingTasks).toMatchObject([
-    { name: 'scanWallet', payload: { ...WALLET, networks: ['base'] } },
-  ]);
+    await checkShard(context, ONLY_SHARD);
+
+    expect(listCheckedOwners()).toEqual([]);
+    expect(context.taskQueue.pendingTasks).toMatchObject([
+      { name: 'checkLargeWallet', payload: WALLET },
+    ]);
+  });
+
+  test('keeps its safe bands in its shard', async () => {
+    await checkShard(context, ONLY_SHARD);
+
+    expect(await readWatchedPools(context.db, 0)).toMatchObject({
+      base: [{ bands: [{ owner: WALLET.address }] }],
+    });
+  });
+
+  test('is synced by a scan task when it has changed', async () => {
+    await checkLargeWallet(context, WALLET);
+
+    expect(context.taskQueue.pendingTasks).toMatchObject([
+      { name: 'scanWallet', payload: { ...WALLET, networks: ['base'] } },
+    ]);
+  });
 });
 
 test('a pass logs one line of counts, without the text of any error', async () => {

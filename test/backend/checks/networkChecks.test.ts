@@ -1,8 +1,9 @@
-import { HOUR_MS, MINUTE_MS, NETWORK_IDS } from '@rangebell/core';
+import { CHECK_PERIOD_MS, HOUR_MS, NETWORK_IDS } from '@rangebell/core';
 import {
   getNetworkCheckRef,
   listNetworkChecks,
 } from '../../../backend/src/db/networkChecks';
+import { checkShard } from '../../../backend/src/services/checks/checkShard';
 import { recordNetworkCheck } from '../../../backend/src/services/checks/recordNetworkCheck';
 import { NOW } from '../../fixtures';
 import { runCheckPositions, type TestContext } from '../support';
@@ -17,7 +18,7 @@ async function findBaseCheck() {
 
 beforeEach(async () => {
   await runCheckPositions(context);
-  context.clock.now += 5 * MINUTE_MS;
+  context.clock.now += CHECK_PERIOD_MS;
 });
 
 test('every network is checked even while nobody has a wallet', async () => {
@@ -57,4 +58,49 @@ test('a node that advances but lags by an hour is not a successful check', async
   await expect(
     recordNetworkCheck(context, 'base', block),
   ).rejects.toMatchObject({ name: 'StaleNodeError' });
+});
+
+describe('with two shards', () => {
+  function runShard(shardIndex: number): Promise<void> {
+    context.chainReader.mineBlock();
+    return checkShard(context, {
+      shardIndex,
+      shardCount: 2,
+      scheduledAt: context.clock.now,
+    });
+  }
+
+  beforeEach(() => runShard(1));
+
+  test('one missed pass of the second shard does not stop the checks', async () => {
+    context.clock.now += 2 * CHECK_PERIOD_MS;
+
+    await runShard(0);
+
+    expect(await findBaseCheck()).toMatchObject({
+      checkedAt: context.clock.now,
+    });
+  });
+
+  test('no check is recorded while the second shard is dead', async () => {
+    context.clock.now += 3 * CHECK_PERIOD_MS;
+
+    await runShard(0);
+
+    expect(await findBaseCheck()).toMatchObject({ checkedAt: NOW });
+  });
+
+  test('no check is recorded for a network that the second shard cannot read', async () => {
+    context.clock.now += 3 * CHECK_PERIOD_MS;
+    context.chainReader.unreachableNetworks.add('base');
+    await runShard(1);
+    context.chainReader.unreachableNetworks.clear();
+
+    await runShard(0);
+
+    const checks = await listNetworkChecks(context.db);
+    expect(checks.filter(check => check.checkedAt === NOW)).toMatchObject([
+      { network: 'base' },
+    ]);
+  });
 });

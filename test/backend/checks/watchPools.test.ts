@@ -1,8 +1,9 @@
-import { MINUTE_MS } from '@rangebell/core';
+import { HOUR_MS, MINUTE_MS } from '@rangebell/core';
 import { getUserRef } from '../../../backend/src/db/users';
 import { listTrackedPools } from '../../../backend/src/db/watchShards';
 import { startWatchPass } from '../../../backend/src/services/checks/startPass';
 import { copyNearEdgePercent } from '../../../backend/src/services/wallets/copyNearEdgePercent';
+import { refreshWallets } from '../../../backend/src/services/wallets/refreshWallets';
 import {
   BASE_V3_MANAGER,
   BASE_WETH_USDC_POOL,
@@ -11,17 +12,20 @@ import {
 } from '../../fixtures';
 import {
   addWallet,
+  createAccount,
   IN_RANGE_TICK,
   listPushTitles,
   OUT_OF_RANGE_TICK,
   runCheckPositions,
   runWatchPools,
+  SECOND_WALLET,
   toAddress,
   type TestContext,
 } from '../support';
-import { setUpAccount } from '../support/jestSupport';
+import { delayNextRead, setUpAccount, waitUntil } from '../support/jestSupport';
 
 const EXIT_TITLE = 'WETH/USDC is out of range';
+const RETURN_TITLE = 'WETH/USDC is back in range';
 const NEAR_EDGE_TICK = WETH_USDC_TICKS.tickUpper - 1;
 
 let context: TestContext;
@@ -35,15 +39,79 @@ async function measureShardCost() {
 beforeEach(async () => {
   context.chainReader.mintPosition();
   await addWallet(context);
-  await runCheckPositions(context);
 });
 
-test('an exit is sent without waiting for the full check', async () => {
+test("a new wallet's exit is sent without waiting for a full check", async () => {
   context.chainReader.setTick(WETH_USDC_TICKS.tickUpper);
 
   await runWatchPools(context);
 
   expect(listPushTitles(context)).toEqual([EXIT_TITLE]);
+});
+
+test('a full check keeps a wallet watched', async () => {
+  await runCheckPositions(context);
+  context.chainReader.setTick(OUT_OF_RANGE_TICK);
+
+  await runWatchPools(context);
+
+  expect(listPushTitles(context)).toEqual([EXIT_TITLE]);
+});
+
+describe.each([
+  ['refresh', () => refreshWallets(context, USER_ID)],
+  ['full check', () => runCheckPositions(context)],
+])('the watch covers what a %s found', (_name, runSync) => {
+  test('a new position', async () => {
+    const poolAddress = toAddress(2);
+    context.chainReader.mintPosition({ poolAddress });
+    await runSync();
+    context.chainReader.setTick(OUT_OF_RANGE_TICK, poolAddress);
+
+    await runWatchPools(context);
+
+    expect(listPushTitles(context)).toEqual([EXIT_TITLE]);
+  });
+
+  test('a return to range', async () => {
+    context.chainReader.setTick(OUT_OF_RANGE_TICK);
+    await runWatchPools(context);
+    context.clock.now += HOUR_MS;
+    context.chainReader.setTick(IN_RANGE_TICK);
+    await runSync();
+    context.chainReader.setTick(OUT_OF_RANGE_TICK);
+
+    await runWatchPools(context);
+
+    expect(listPushTitles(context)).toEqual([
+      EXIT_TITLE,
+      RETURN_TITLE,
+      EXIT_TITLE,
+    ]);
+  });
+});
+
+test("a slow wallet does not delay the watch of another user's new position", async () => {
+  const poolAddress = toAddress(2);
+  await createAccount(context, { id: 'user-2' });
+  await addWallet(context, { ...SECOND_WALLET, userId: 'user-2' });
+  context.chainReader.mintPosition({ poolAddress });
+  context.chainReader.mintPosition({
+    poolAddress,
+    owner: SECOND_WALLET.address,
+  });
+  const slowRead = delayNextRead(context);
+
+  const check = runCheckPositions(context);
+
+  await waitUntil(async () =>
+    expect(await listTrackedPools(context.db, 'base')).toContainEqual({
+      managerAddress: BASE_V3_MANAGER,
+      poolAddress,
+    }),
+  );
+  slowRead.release();
+  await check;
 });
 
 test('a quiet minute costs a shard one read', async () => {
@@ -68,10 +136,7 @@ test('a return to range waits for the full check', async () => {
   expect(listPushTitles(context)).toEqual([EXIT_TITLE]);
 
   await runCheckPositions(context);
-  expect(listPushTitles(context)).toEqual([
-    EXIT_TITLE,
-    'WETH/USDC is back in range',
-  ]);
+  expect(listPushTitles(context)).toEqual([EXIT_TITLE, RETURN_TITLE]);
 });
 
 test('an exit whose sync failed is sent in the next minute', async () => {

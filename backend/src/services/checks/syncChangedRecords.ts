@@ -3,12 +3,8 @@ import { groupBy } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { getNetworkWatch, type WatchRecord } from '../../db/watchRecords';
 import { enqueueScan } from '../wallets/enqueueScan';
-import type { SyncSession } from '../sync/syncSession';
-import {
-  deliverSessionAlerts,
-  isLargeWallet,
-  syncWallet,
-} from '../sync/syncWallet';
+import { catchFailure, type SyncSession } from '../sync/syncSession';
+import { flushSession, isLargeWallet, syncWallet } from '../sync/syncWallet';
 
 const MAX_CONCURRENT_SYNCS_PER_NETWORK = 10;
 
@@ -21,8 +17,10 @@ async function syncOrEnqueue(
   if (!isLargeWallet(record) && getNetworkWatch(record, network).hasFullScan) {
     return syncWallet(session, record, network);
   }
-  await enqueueScan(session.context, record, [network]).catch(error =>
-    session.stats.failures.push({ network, error }),
+  await catchFailure(
+    session,
+    enqueueScan(session.context, record, [network]),
+    network,
   );
   return record;
 }
@@ -42,7 +40,7 @@ export async function syncChangedRecords(
           limit(() => syncOrEnqueue(session, record, network)),
         ),
       );
-      await deliverSessionAlerts(session, userId);
+      await flushSession(session, userId);
       return synced;
     }),
   );

@@ -15,6 +15,7 @@ import {
 } from '../../db/watchShards';
 import { logSession } from '../sync/logSession';
 import {
+  catchFailure,
   createReadOptions,
   createSyncSession,
   type SyncOptions,
@@ -33,7 +34,6 @@ import {
 const SYNC_OPTIONS: SyncOptions = {
   readTimeoutMs: 30 * SECOND_MS,
   maxDurationMs: 50 * SECOND_MS,
-  rewriteFigures: false,
 };
 
 async function listRecordsOfOwners(
@@ -68,7 +68,7 @@ async function watchNetwork(
     return;
   }
 
-  // A refresh may have stored the exit since the bands were built.
+  // A check or refresh may have stored the exit since the bands were built.
   const [changed, unchanged] = partition(
     await listRecordsOfOwners(session, owners),
     record => mayHaveChangedZone(record, network, ticks),
@@ -79,8 +79,10 @@ async function watchNetwork(
   const replacements = buildWatchedPools([...unchanged, ...synced], network);
   await updateWatchedPools(
     db,
-    { shardIndex, network },
-    stored => replaceOwnerBands(stored, owners, replacements),
+    shardIndex,
+    stored => ({
+      [network]: replaceOwnerBands(stored[network] ?? [], owners, replacements),
+    }),
     getNow(),
   );
 }
@@ -94,12 +96,11 @@ export async function watchShard(
   const poolsByNetwork = await readWatchedPools(context.db, shard.shardIndex);
   await Promise.all(
     NETWORK_IDS.map(network =>
-      watchNetwork(
+      catchFailure(
         session,
-        shard,
+        watchNetwork(session, shard, network, poolsByNetwork[network] ?? []),
         network,
-        poolsByNetwork[network] ?? [],
-      ).catch(error => session.stats.failures.push({ network, error })),
+      ),
     ),
   );
   const poolCount = Object.values(poolsByNetwork).flat().length;

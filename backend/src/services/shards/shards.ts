@@ -29,6 +29,10 @@ export function getShardCount(load: {
   );
 }
 
+export function getShardIndex(shardKey: number, shardCount: number): number {
+  return Math.floor(shardKey * shardCount);
+}
+
 export function getShardKeyRange({ shardIndex, shardCount }: Shard) {
   return {
     startKey: shardIndex / shardCount,

@@ -4,7 +4,7 @@ import {
   type NetworkId,
   type PoolTicks,
 } from '@rangebell/core';
-import { groupBy, uniq, uniqBy } from 'es-toolkit';
+import { groupBy, isEqual, uniq, uniqBy } from 'es-toolkit';
 import { getNetworkWatch, type WatchRecord } from '../../db/watchRecords';
 import type { WatchedPool } from '../../db/watchShards';
 
@@ -22,7 +22,7 @@ function intersectBands(first: SafeBand, second: SafeBand): SafeBand {
 }
 
 /** Leaves one element per pool, and one band per pool and owner. */
-function mergePools(pools: WatchedPool[]): WatchedPool[] {
+export function mergePools(pools: WatchedPool[]): WatchedPool[] {
   const duplicatesByAddress = groupBy(pools, pool => pool.poolAddress);
   return uniqBy(pools, pool => pool.poolAddress).map(pool => {
     const duplicates = duplicatesByAddress[pool.poolAddress] ?? [];
@@ -62,6 +62,18 @@ export function buildWatchedPools(
 ): WatchedPool[] {
   return mergePools(
     records.flatMap(record => listWalletPools(record, network)),
+  );
+}
+
+/** Whether `current` has a pool or a narrower band that the watch of `previous` would miss. */
+export function hasNewBands(
+  previous: WatchRecord,
+  current: WatchRecord,
+  network: NetworkId,
+): boolean {
+  return !isEqual(
+    buildWatchedPools([previous, current], network),
+    buildWatchedPools([previous], network),
   );
 }
 

@@ -9,6 +9,7 @@ import pLimit, { type Limit } from 'p-limit';
 import type { BackendContext } from '../../context';
 import { getNetworkCheckRef } from '../../db/networkChecks';
 import type { WalletKey } from '../../db/wallets';
+import type { WatchRecord } from '../../db/watchRecords';
 import { getTokenPrices } from '../pools/getTokenPrices';
 import {
   runWalletTransaction,
@@ -20,8 +21,6 @@ export type SyncOptions = {
   readTimeoutMs: number;
   /** No chain read starts later than this after the session. */
   maxDurationMs: number;
-  /** Also rewrites unchanged positions that are open or still owed money. */
-  rewriteFigures: boolean;
 };
 
 /** What a position's figures need besides its chain reading. */
@@ -33,8 +32,11 @@ export type SyncSession = SyncOptions & {
   startedAt: number;
   loadFigureInputs: (network: NetworkId) => Promise<FigureInputs>;
   getCommitLock: (wallet: WalletKey) => Limit;
-  /** The users to whose outbox a commit has appended. */
+  /** The users to whose outbox a commit has appended since their last delivery. */
   userIdsToAlert: Set<string>;
+  /** The records whose new safe bands are not in their shard yet. */
+  recordsToPublish: WatchRecord[];
+  withPublishLock: Limit;
   stats: {
     positionCount: number;
     changeCount: number;
@@ -71,6 +73,8 @@ export function createSyncSession(
       getCacheKey: wallet => `${wallet.userId}/${wallet.address}`,
     }),
     userIdsToAlert: new Set(),
+    recordsToPublish: [],
+    withPublishLock: pLimit(1),
     stats: { positionCount: 0, changeCount: 0, pushCount: 0, failures: [] },
   };
 }

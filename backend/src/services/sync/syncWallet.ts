@@ -1,22 +1,29 @@
 import type { NetworkId } from '@rangebell/core';
 import type { WatchRecord } from '../../db/watchRecords';
 import { deliverAlerts } from '../alerts/deliverAlerts';
+import { publishBands } from '../shards/publishBands';
+import { hasNewBands } from '../shards/watchedPools';
 import { commitFailure } from './commit/commitFailure';
 import { commitReading } from './commit/commitReading';
-import { createReadOptions, type SyncSession } from './syncSession';
+import {
+  catchFailure,
+  createReadOptions,
+  type SyncSession,
+} from './syncSession';
 import { toWalletQuery } from './watchEntries';
 
-/** A larger wallet is synced in a task of its own, so that it cannot delay others. */
+/** A larger wallet is compared and synced in tasks of its own, so that it cannot delay others. */
 const LARGE_WALLET_POSITION_COUNT = 2000;
 
-export function isLargeWallet(record: WatchRecord): boolean {
-  return record.positionCount > LARGE_WALLET_POSITION_COUNT;
+export function isLargeWallet(wallet: { positionCount: number }): boolean {
+  return wallet.positionCount > LARGE_WALLET_POSITION_COUNT;
 }
 
 async function readAndCommit(
   session: SyncSession,
   record: WatchRecord,
   network: NetworkId,
+  rewriteFigures: boolean,
 ): Promise<WatchRecord> {
   const query = toWalletQuery(record, network);
   const reading = await session.context.chainReader
@@ -25,38 +32,51 @@ async function readAndCommit(
       await commitFailure(session, record, network, error);
       throw error;
     });
-  return commitReading(session, record, network, reading);
+  const synced = await commitReading(record, {
+    session,
+    network,
+    reading,
+    rewriteFigures,
+  });
+  if (hasNewBands(record, synced, network)) {
+    session.recordsToPublish.push(synced);
+  }
+  return synced;
 }
 
 /**
  * Reads one wallet on one network and commits what changed. It is the only writer of positions,
- * and is safe to repeat. Returns the newest record; a failure goes to the session's stats.
+ * and is safe to repeat. With rewriteFigures, it also rewrites the unchanged positions that are
+ * open or still owed money. Returns the newest record; a failure goes to the session's stats.
  */
 export async function syncWallet(
   session: SyncSession,
   record: WatchRecord,
   network: NetworkId,
+  { rewriteFigures = false } = {},
 ): Promise<WatchRecord> {
-  try {
-    return await readAndCommit(session, record, network);
-  } catch (error) {
-    session.stats.failures.push({ network, error });
-    return record;
-  }
+  const sync = readAndCommit(session, record, network, rewriteFigures);
+  return (await catchFailure(session, sync, network)) ?? record;
 }
 
-/** Sends what this session's commits queued for a user. After a failure, the next pass sends it. */
-export async function deliverSessionAlerts(
-  { context, userIdsToAlert, stats }: SyncSession,
+/**
+ * Follows a user's syncs: sends the alerts that they queued, then publishes new safe bands.
+ * After a failure, a later pass does both.
+ */
+export async function flushSession(
+  session: SyncSession,
   userId: string,
 ): Promise<void> {
-  if (!userIdsToAlert.has(userId)) {
-    return;
+  const { context, userIdsToAlert, recordsToPublish, stats } = session;
+  if (userIdsToAlert.delete(userId)) {
+    const delivery = await catchFailure(
+      session,
+      deliverAlerts(context, userId),
+    );
+    stats.pushCount += delivery?.pushCount ?? 0;
   }
-  try {
-    const { pushCount } = await deliverAlerts(context, userId);
-    stats.pushCount += pushCount;
-  } catch (error) {
-    stats.failures.push({ error });
-  }
+  // Records that arrive during one write share the next, so that a shard has few writers.
+  await session.withPublishLock(() =>
+    catchFailure(session, publishBands(context, recordsToPublish.splice(0))),
+  );
 }

@@ -13,11 +13,7 @@ import { resumeAccount } from '../budget/idleAccounts';
 import { enqueueScan, isScanOutstanding } from './enqueueScan';
 import { listFailedNetworks, logSession } from '../sync/logSession';
 import { createSyncSession, type SyncSession } from '../sync/syncSession';
-import {
-  deliverSessionAlerts,
-  isLargeWallet,
-  syncWallet,
-} from '../sync/syncWallet';
+import { flushSession, isLargeWallet, syncWallet } from '../sync/syncWallet';
 import { loadRecords } from './loadRecords';
 
 const MAX_CONCURRENT_WALLETS = 10;
@@ -57,16 +53,18 @@ async function canRewriteFigures(
 async function refreshWallet(
   session: SyncSession,
   record: WatchRecord,
+  rewriteFigures: boolean,
 ): Promise<void> {
-  const { context, rewriteFigures } = session;
   const networks = NETWORK_IDS.filter(
     network => !isScanOutstanding(record, network),
   );
   if (isLargeWallet(record)) {
-    await enqueueScan(context, record, networks, { rewriteFigures });
+    await enqueueScan(session.context, record, networks, { rewriteFigures });
   } else {
     await Promise.all(
-      networks.map(network => syncWallet(session, record, network)),
+      networks.map(network =>
+        syncWallet(session, record, network, { rewriteFigures }),
+      ),
     );
   }
 }
@@ -77,19 +75,22 @@ export async function refreshWallets(
   userId: string,
 ): Promise<CallableResponses['refreshPosition']> {
   await resumeAccount(context, userId);
-  const list = await listRegularRecordsOfUser(context.db, userId);
   const session = createSyncSession(context, {
     readTimeoutMs: READ_TIMEOUT_MS,
     maxDurationMs: MAX_DURATION_MS,
-    rewriteFigures: false,
   });
-  const records = await loadRecords(session, list);
-  session.rewriteFigures = await canRewriteFigures(context, userId, records);
+  const records = await loadRecords(
+    session,
+    await listRegularRecordsOfUser(context.db, userId),
+  );
+  const rewriteFigures = await canRewriteFigures(context, userId, records);
   const limit = pLimit(MAX_CONCURRENT_WALLETS);
   await Promise.all(
-    records.map(record => limit(() => refreshWallet(session, record))),
+    records.map(record =>
+      limit(() => refreshWallet(session, record, rewriteFigures)),
+    ),
   );
-  await deliverSessionAlerts(session, userId);
+  await flushSession(session, userId);
   logSession(session, 'refreshPosition');
   return { failedNetworks: listFailedNetworks(session) };
 }

@@ -7,11 +7,7 @@ import { MalformedWatchRecordError } from '../../db/watchRecords';
 import { applyWorkBudget } from '../budget/workBudget';
 import { logSession } from '../sync/logSession';
 import { createSyncSession } from '../sync/syncSession';
-import {
-  deliverSessionAlerts,
-  isLargeWallet,
-  syncWallet,
-} from '../sync/syncWallet';
+import { flushSession, isLargeWallet, syncWallet } from '../sync/syncWallet';
 import { rebuildWatchRecord } from './rebuildWatchRecord';
 
 const SCAN_READ_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -46,12 +42,11 @@ export async function scanWallet(
   const session = createSyncSession(context, {
     readTimeoutMs: SCAN_READ_TIMEOUT_MS,
     maxDurationMs: SCAN_READ_TIMEOUT_MS,
-    rewriteFigures: request.rewriteFigures,
   });
   const syncedRecords = await Promise.all(
     request.networks.map(async network => {
-      const synced = await syncWallet(session, record, network);
-      await deliverSessionAlerts(session, record.userId);
+      const synced = await syncWallet(session, record, network, request);
+      await flushSession(session, record.userId);
       return synced;
     }),
   );

@@ -19,8 +19,7 @@ type Commit = {
   session: SyncSession;
   network: NetworkId;
   reading: WalletReading;
-  /** The positions that earlier transactions of this commit handled. */
-  handledIds: Set<string>;
+  rewriteFigures: boolean;
 };
 
 function getScanResult(
@@ -45,7 +44,6 @@ function isStillEmpty(watch: NetworkWatch, reading: WalletReading): boolean {
   );
 }
 
-/** Returns the wallet's entries after the diffs. */
 async function writeDiffs(
   locked: WalletTransaction,
   { session, network, reading }: Commit,
@@ -69,18 +67,27 @@ async function writeDiffs(
     unwatchedMs: unwatchedMs + record.pausedMs,
   });
   await applyPlan(locked, plan);
-  if (
-    appendZoneChanges(db, transaction, record.userId, plan.zoneChanges, now)
-  ) {
-    session.userIdsToAlert.add(record.userId);
-  }
-  return plan.entries;
+  const needsDelivery = appendZoneChanges(
+    db,
+    transaction,
+    record.userId,
+    plan.zoneChanges,
+    now,
+  );
+  return { entries: plan.entries, needsDelivery };
 }
 
-/** Diffs inside the transaction, because another sync may have committed since the chain read. */
-async function commitNextBatch(locked: WalletTransaction, commit: Commit) {
+/**
+ * Diffs inside the transaction, because another sync may have committed since the chain read.
+ * handledIds are the positions of this commit's earlier transactions.
+ */
+async function commitNextBatch(
+  locked: WalletTransaction,
+  commit: Commit,
+  handledIds: Set<string>,
+) {
   const { record, now } = locked;
-  const { session, network, reading, handledIds } = commit;
+  const { network, reading, rewriteFigures } = commit;
   const stored = getNetworkWatch(record, network);
   if (reading.block.number < stored.blockNumber) {
     return null;
@@ -88,20 +95,27 @@ async function commitNextBatch(locked: WalletTransaction, commit: Commit) {
   const diffs = diffPositions(stored.entries, reading, {
     network,
     nearEdgePercent: record.nearEdgePercent,
-    rewriteFigures: session.rewriteFigures,
+    rewriteFigures,
     now,
   }).filter(diff => !handledIds.has(diff.positionId));
   const batch = diffs.slice(0, POSITIONS_PER_TRANSACTION);
   const isLastBatch = batch.length === diffs.length;
 
-  const entries =
-    batch.length > 0 ? await writeDiffs(locked, commit, batch) : stored.entries;
+  const { entries, needsDelivery } =
+    batch.length > 0
+      ? await writeDiffs(locked, commit, batch)
+      : { entries: stored.entries, needsDelivery: false };
   const watch = { ...stored, entries, blockNumber: reading.block.number };
   const updated = updateNetworkWatch(record, network, {
     ...watch,
     ...(isLastBatch && getScanResult(watch, reading)),
   });
-  return { record: saveRecord(locked, updated), batch, isLastBatch };
+  return {
+    record: saveRecord(locked, updated),
+    batch,
+    isLastBatch,
+    needsDelivery,
+  };
 }
 
 /**
@@ -109,23 +123,25 @@ async function commitNextBatch(locked: WalletTransaction, commit: Commit) {
  * and outbox together, so a crash between two of them only leaves work for the next check.
  */
 export async function commitReading(
-  session: SyncSession,
   initialRecord: WatchRecord,
-  network: NetworkId,
-  reading: WalletReading,
+  commit: Commit,
 ): Promise<WatchRecord> {
-  const commit: Commit = { session, network, reading, handledIds: new Set() };
+  const { session, network, reading } = commit;
+  const handledIds = new Set<string>();
   let record = initialRecord;
   let isDone = isStillEmpty(getNetworkWatch(record, network), reading);
   while (!isDone) {
     const result = await runSerialTransaction(session, record, locked =>
-      commitNextBatch(locked, commit),
+      commitNextBatch(locked, commit, handledIds),
     );
     if (!result) {
       break;
     }
-    result.batch.forEach(diff => commit.handledIds.add(diff.positionId));
+    result.batch.forEach(diff => handledIds.add(diff.positionId));
     session.stats.changeCount += result.batch.length;
+    if (result.needsDelivery) {
+      session.userIdsToAlert.add(record.userId);
+    }
     record = result.record;
     isDone = result.isLastBatch;
   }
