@@ -1,8 +1,9 @@
-import type {
-  PoolReading,
-  PoolRef,
-  PoolSnapshot,
-  TokenAmounts,
+import {
+  NEAR_PRICE_TICKS,
+  type PoolReading,
+  type PoolRef,
+  type PoolSnapshot,
+  type TokenAmounts,
 } from '@rangebell/core';
 import { chunk, compact } from 'es-toolkit';
 import { defineView, field } from '../batch/defineView';
@@ -13,11 +14,18 @@ import { readPool } from '../protocols/readPool';
 import type { RpcClient } from '../rpc/RpcClient';
 import type { TokenReader } from '../tokens/createTokenReader';
 import { computePoolId } from './computePoolId';
+import { createTickReader } from './createTickReader';
 import { readProtocolFees } from './readProtocolFees';
-import { readSingletonReserves } from './readSingletonReserves';
+import { readReservesAroundPrice } from './readReservesAroundPrice';
 
 /** A singleton pool can take thousands of calls. This bounds the memory and the age of one snapshot. */
 const POOLS_PER_SNAPSHOT = 40;
+
+/**
+ * A singleton holds the tokens of all its pools together, so one pool's share is summed from its ticks.
+ * This radius, a price factor of 4.7 million, misses 0.05% of a full-range position and saves five sixths of the reads.
+ */
+const SINGLETON_RADIUS_TICKS = 153_600;
 
 const TOKEN_BALANCE = defineView(
   'balanceOf(address)',
@@ -51,9 +59,13 @@ async function readPoolSnapshot(
   if (!pool || !protocolFees) {
     return null;
   }
-  const reserves = isSingleton(deployment)
-    ? await readSingletonReserves(snapshot, deployment, pool)
-    : await readTokenBalances(snapshot, pool);
+  const tickReader = createTickReader(snapshot, deployment, pool.poolAddress);
+  const [reserves, nearPriceReserves] = await Promise.all([
+    isSingleton(deployment)
+      ? readReservesAroundPrice(tickReader, pool, SINGLETON_RADIUS_TICKS)
+      : readTokenBalances(snapshot, pool),
+    readReservesAroundPrice(tickReader, pool, NEAR_PRICE_TICKS),
+  ]);
   const hasHooks =
     isSingleton(deployment) &&
     pool.poolAddress !==
@@ -65,6 +77,7 @@ async function readPoolSnapshot(
   return (
     reserves && {
       ...pool,
+      nearPriceReserves,
       hasHooks,
       protocolFees,
       reserve0: reserves.amount0,

@@ -1,5 +1,9 @@
 import type { Hex, NetworkId } from '../networks';
 import type { Block, PoolReading, PoolRef, ReadOptions } from '../ports';
+import type { TokenAmounts } from '../range';
+
+/** A price change of about 10%. */
+export const NEAR_PRICE_TICKS = 1000;
 
 /** Both bounds are inclusive. */
 export type BlockRange = { fromBlock: number; toBlock: number };
@@ -16,6 +20,8 @@ export type ProtocolFee = {
 export type PoolSnapshot = PoolReading & {
   reserve0: bigint;
   reserve1: bigint;
+  /** The part of the reserves within NEAR_PRICE_TICKS of the price. Null when that read failed. */
+  nearPriceReserves: TokenAmounts | null;
   hasHooks: boolean;
   /** For swaps that pay in token0, and for those that pay in token1. */
   protocolFees: [ProtocolFee, ProtocolFee];

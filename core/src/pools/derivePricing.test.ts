@@ -77,7 +77,11 @@ describe('derivePricing', () => {
   it.each<[string, Parameters<typeof buildPoolSnapshot>[0]]>([
     ['a thin pool', { amounts: [50, 50], reserve0: 10n ** 30n }],
     ['a drained pool', { currentTick: 887271, activeLiquidity: 0n }],
-    ['deep reserves with only dust at the price', { activeLiquidity: 1000n }],
+    [
+      'deep reserves with only dust at the price',
+      { nearPriceReserves: { amount0: 1000n, amount1: 1000n } },
+    ],
+    ['a pool whose ticks could not be read', { nearPriceReserves: null }],
     ['a look-alike of a stablecoin', { token1: buildUnlistedToken(2, 'USDC') }],
     [
       'a token with unknown decimals',
@@ -91,7 +95,10 @@ describe('derivePricing', () => {
   it.each<[string, Partial<PoolSnapshot>]>([
     ['hooks', { hasHooks: true }],
     ['a prohibitive fee', { feePips: 990_000 }],
-    ['only the stablecoin in it', { reserve0: 1n }],
+    [
+      'only the stablecoin near its price',
+      { nearPriceReserves: { amount0: 1n, amount1: 10n ** 12n } },
+    ],
   ])(
     'does not let a deeper pool with %s misprice a listed token',
     (_name, overrides) => {

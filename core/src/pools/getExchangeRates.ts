@@ -1,6 +1,9 @@
 import type { Address } from '../networks';
 import { isPriceReliable } from '../range';
-import type { PoolSnapshot } from './PoolReader';
+import { NEAR_PRICE_TICKS, type PoolSnapshot } from './PoolReader';
+
+/** The share of a full-range position's tokens that is near the price: 4.9%. */
+const FULL_RANGE_NEAR_PRICE_RATIO = 1 - 1.0001 ** (-NEAR_PRICE_TICKS / 2);
 
 /** One direction of a pool. price and depth are in whole quote tokens. */
 export type ExchangeRate = {
@@ -12,22 +15,25 @@ export type ExchangeRate = {
 
 /** Returns both directions, or none when the pool has no market price. */
 export function getExchangeRates(pool: PoolSnapshot): ExchangeRate[] {
-  const { token0, token1 } = pool;
+  const { token0, token1, nearPriceReserves } = pool;
   if (
+    nearPriceReserves === null ||
     token0.decimals === null ||
     token1.decimals === null ||
     !isPriceReliable(pool)
   ) {
     return [];
   }
-  const sqrtPrice = Number(pool.sqrtPriceX96) / 2 ** 96;
-  const price = sqrtPrice ** 2 * 10 ** (token0.decimals - token1.decimals);
-  // A one-sided deposit can rest at a wrong price without risk, so the smaller side counts.
-  // Reserves far from the price do not support it, so the virtual reserve caps both.
+  const rawPrice = (Number(pool.sqrtPriceX96) / 2 ** 96) ** 2;
+  const price = rawPrice * 10 ** (token0.decimals - token1.decimals);
+  const getSmallerSide = (amount0: bigint, amount1: bigint) =>
+    Math.min(Number(amount0) * rawPrice, Number(amount1));
+
+  // A wrong price costs its creator nothing unless both sides offer tokens near it.
   const rawDepth1 = Math.min(
-    Number(pool.reserve0) * sqrtPrice ** 2,
-    Number(pool.reserve1),
-    Number(pool.activeLiquidity) * sqrtPrice,
+    getSmallerSide(pool.reserve0, pool.reserve1),
+    getSmallerSide(nearPriceReserves.amount0, nearPriceReserves.amount1) /
+      FULL_RANGE_NEAR_PRICE_RATIO,
   );
   const depth1 = rawDepth1 / 10 ** token1.decimals;
   return [

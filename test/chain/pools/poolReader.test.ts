@@ -138,6 +138,36 @@ describe('readPools', () => {
     );
   });
 
+  it('finds 4.9% of a full-range position near the price on every protocol', async () => {
+    const pools = await createReader().readPools('base', listedPairPools);
+
+    const ratios = pools.map(
+      pool => Number(pool.nearPriceReserves?.amount1) / Number(pool.reserve1),
+    );
+
+    expect(ratios).toEqual(listedPairPools.map(() => expect.closeTo(0.049, 3)));
+  });
+
+  it('leaves a deposit far from the price out of the reserves near it', async () => {
+    const pool = await chain.createPool({
+      protocol: 'uniswap_v3',
+      tokens: [
+        await chain.deployToken({ symbol: 'FAR' }),
+        chain.getToken('USDC'),
+      ],
+    });
+    await chain.mintPosition(pool, {
+      tickLower: -600_000,
+      tickUpper: -500_000,
+      owner: WALLET_ADDRESS,
+      liquidity: 10n ** 18n,
+    });
+
+    const [snapshot] = await createReader().readPools('base', [pool]);
+
+    expect(snapshot.nearPriceReserves).toEqual({ amount0: 0n, amount1: 0n });
+  });
+
   it('omits a pool that does not answer', async () => {
     const missingPool = {
       ...tradedPools[0],

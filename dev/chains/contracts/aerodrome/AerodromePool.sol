@@ -107,6 +107,10 @@ contract AerodromePool is RangeRewards {
         return state.feeGrowthGlobal1X128;
     }
 
+    function tickBitmap(int16 wordIndex) external view returns (uint256) {
+        return state.tickBitmap[wordIndex];
+    }
+
     function ticks(int24 tick) external view returns (TickInfo memory info) {
         Pool.TickInfo storage stored = state.ticks[tick];
         info.liquidityGross = stored.liquidityGross;

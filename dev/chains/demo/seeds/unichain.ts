@@ -17,6 +17,13 @@ export const unichain: PoolSeed[] = [
   },
   {
     protocol: 'uniswap_v3',
+    pair: ['WETH', 'USDC'],
+    feePips: 500,
+    tvlUsd: 2_100_000,
+    dailyVolumeUsd: 1_300_000,
+  },
+  {
+    protocol: 'uniswap_v3',
     pair: ['UNI', 'USDC'],
     feePips: 3000,
     tvlUsd: 980_000,
