@@ -9,9 +9,10 @@ const HOLD_DURATION_MS = 150;
 export async function dragBy(locator: Locator, { x = 0, y = 0 }) {
   const page = locator.page();
   await locator.hover();
-  const box = await locator.evaluate(element =>
-    element.getBoundingClientRect(),
-  );
+  const box = await locator.boundingBox();
+  if (!box) {
+    throw new Error(`${locator} has no bounding box`);
+  }
   await page.mouse.down();
   await page.waitForTimeout(HOLD_DURATION_MS);
   await page.mouse.move(box.x + box.width / 2 + x, box.y + box.height / 2 + y, {
