@@ -1,20 +1,19 @@
-export type RpcErrorKind =
-  /** The network has no RPC URL. */
-  | 'not_configured'
-  /** The endpoint serves another chain id. */
-  | 'wrong_chain'
-  | 'rate_limited'
-  | 'timeout'
-  /** Connection failure, HTTP 5xx or a malformed response. */
-  | 'unavailable'
-  /** The node has not seen the block yet, or has pruned it. */
-  | 'missing_block'
-  /** The request exceeds a gas, size, batch or log range limit. */
-  | 'too_large'
-  | 'unsupported_method'
-  | 'reverted'
-  /** Any other JSON-RPC error. */
-  | 'rejected';
+const DESCRIPTION_BY_KIND = {
+  not_configured: 'no URL is set',
+  invalid_url: 'not an http or https URL',
+  wrong_chain: 'the URL belongs to another network',
+  unauthorized: 'the API key was refused',
+  rate_limited: 'rate limit exceeded',
+  timeout: 'timed out',
+  unavailable: 'connection failure, HTTP error or malformed response',
+  missing_block: 'the node has not seen the block yet, or has pruned it',
+  too_large: 'gas, size, batch or log range limit exceeded',
+  unsupported_method: 'method not supported',
+  reverted: 'execution reverted',
+  rejected: 'unrecognized JSON-RPC error',
+};
+
+export type RpcErrorKind = keyof typeof DESCRIPTION_BY_KIND;
 
 /**
  * RPC URLs contain API keys, and both viem and providers echo them.
@@ -24,7 +23,7 @@ export class RpcError extends Error {
   readonly kind: RpcErrorKind;
 
   constructor(kind: RpcErrorKind, context: string) {
-    super(`${context}: ${kind}`);
+    super(`${context}: ${DESCRIPTION_BY_KIND[kind]}`);
     this.name = 'RpcError';
     this.kind = kind;
   }

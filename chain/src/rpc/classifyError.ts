@@ -11,11 +11,16 @@ const MESSAGE_PATTERNS: [RpcErrorKind, RegExp][] = [
   ['reverted', /execution reverted/i],
   [
     'rate_limited',
-    /rate.?limit|request rate|too many requests|per second|compute units|request count|quota/i,
+    /rate.?limit|request (rate|count|limit)|too many (concurrent )?requests|per second|compute units|quota/i,
+  ],
+  ['unauthorized', /unauthorized|authenticat|invalid (api key|project id)/i],
+  [
+    'missing_block',
+    /(header|block).* not (be )?found|(unknown|not find|unsupported) block|block ?(is )?out ?of ?range|unfinalized|beyond current head|after last accepted|greater than latest/i,
   ],
   [
     'missing_block',
-    /missing trie node|historical state|(header|block) not found|unknown block|unfinalized|beyond current head|pruned|BlockOutOfRange/i,
+    /missing trie node|historical (state|rpc)|no state available|prun(ed|ing)/i,
   ],
   [
     'too_large',
@@ -29,8 +34,12 @@ const MESSAGE_PATTERNS: [RpcErrorKind, RegExp][] = [
 
 const KIND_BY_HTTP_STATUS = new Map<number | undefined, RpcErrorKind>([
   [400, 'rejected'],
+  [401, 'unauthorized'],
+  [403, 'unauthorized'],
+  [408, 'timeout'],
   [413, 'too_large'],
   [429, 'rate_limited'],
+  [504, 'timeout'],
 ]);
 
 /** Classifies an error that viem's HTTP transport threw. */
