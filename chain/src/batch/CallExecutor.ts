@@ -11,19 +11,24 @@ import { planBatches, type Batch, type Call, type CallResult } from './Batch';
 /** Per read, so that a large wallet does not queue ahead of others. */
 const MAX_CONCURRENT_ETH_CALLS = 32;
 
+export type CallOptions = Pick<
+  RpcRequest<unknown>,
+  'signal' | 'retryRateLimit'
+>;
+
 /** Sends calls at one block in as few eth_calls as the provider accepts. */
 export class CallExecutor {
   private readonly client: RpcClient;
   private readonly blockNumber: number;
-  private readonly signal?: AbortSignal;
+  private readonly options: CallOptions;
   private readonly limitConcurrency = pLimit(MAX_CONCURRENT_ETH_CALLS);
   /** Halves when the provider refuses a batch. */
   private maxBatchCallCount = Infinity;
 
-  constructor(client: RpcClient, blockNumber: number, signal?: AbortSignal) {
+  constructor(client: RpcClient, blockNumber: number, options: CallOptions) {
     this.client = client;
     this.blockNumber = blockNumber;
-    this.signal = signal;
+    this.options = options;
   }
 
   /** Returns one result per call, in order. */
@@ -72,14 +77,14 @@ export class CallExecutor {
 
   private sendEthCall<Result>(
     transaction: { to?: Address; data: string },
-    options: Pick<RpcRequest<Result>, 'resultSchema' | 'isBatchable'>,
+    request: Pick<RpcRequest<Result>, 'resultSchema' | 'isBatchable'>,
   ): Promise<Result> {
     return this.limitConcurrency(() =>
       this.client.request({
-        ...options,
+        ...this.options,
+        ...request,
         method: 'eth_call',
         params: [transaction, numberToHex(this.blockNumber)],
-        signal: this.signal,
       }),
     );
   }

@@ -2,7 +2,7 @@ import type { Address, Hex, NetworkId } from '@rangebell/core';
 import { flatMap, groupBy, invariant } from 'es-toolkit';
 import type { RpcClient } from '../rpc/RpcClient';
 import type { Call, CallResult, Word } from './Batch';
-import { CallExecutor } from './CallExecutor';
+import { CallExecutor, type CallOptions } from './CallExecutor';
 import type { View } from './defineView';
 
 type QueueEntry<Value = unknown> = {
@@ -28,12 +28,18 @@ export class Snapshot {
   >();
   private queue: QueueEntry[] = [];
 
-  constructor(client: RpcClient, blockNumber: number, signal?: AbortSignal) {
+  constructor(client: RpcClient, blockNumber: number, options: CallOptions) {
     this.client = client;
     this.network = client.network;
     this.blockNumber = blockNumber;
-    this.signal = signal;
-    this.executor = new CallExecutor(client, blockNumber, signal);
+    this.signal = options.signal;
+    this.executor = new CallExecutor(client, blockNumber, options);
+  }
+
+  /** Returns the same block with a queue of its own, whose calls neither delay nor fail this one's. */
+  fork(options: Omit<CallOptions, 'signal'> = {}): Snapshot {
+    const { client, blockNumber, signal } = this;
+    return new Snapshot(client, blockNumber, { ...options, signal });
   }
 
   /** Returns each call's status and value. For thousands of calls, one promise costs far less than one each. */

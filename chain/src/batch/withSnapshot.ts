@@ -1,4 +1,4 @@
-import { setMaxListeners } from 'node:events';
+import { once, setMaxListeners } from 'node:events';
 import type { Block } from '@rangebell/core';
 import { compact } from 'es-toolkit';
 import type { RpcClient } from '../rpc/RpcClient';
@@ -6,6 +6,13 @@ import { hasErrorKind } from '../rpc/RpcError';
 import { Snapshot } from './Snapshot';
 
 const MAX_ATTEMPTS = 3;
+
+/** A request in the retry queue does not notice its signal until its turn comes. */
+async function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  signal.throwIfAborted();
+  await once(signal, 'abort');
+  throw signal.reason;
+}
 
 /**
  * Runs read at the head block. Nodes keep the state of as few as 128 blocks,
@@ -21,17 +28,22 @@ export async function withSnapshot<Result>(
     const attemptSignal = AbortSignal.any(compact([signal, controller.signal]));
     setMaxListeners(Infinity, attemptSignal);
     try {
-      const block = await client.readHeadBlock(attemptSignal);
-      return await read(
-        new Snapshot(client, block.number, attemptSignal),
-        block,
-      );
+      const result = client
+        .readHeadBlock(attemptSignal)
+        .then(block =>
+          read(
+            new Snapshot(client, block.number, { signal: attemptSignal }),
+            block,
+          ),
+        );
+      return await Promise.race([result, rejectOnAbort(attemptSignal)]);
     } catch (error) {
-      // Cancels the requests that are still queued or in flight.
-      controller.abort();
       if (attempt === MAX_ATTEMPTS || !hasErrorKind(error, 'missing_block')) {
         throw error;
       }
+    } finally {
+      // Cancels the requests that are still queued or in flight.
+      controller.abort();
     }
   }
 }

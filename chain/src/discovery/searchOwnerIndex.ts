@@ -50,10 +50,7 @@ async function completePage(index: OwnerIndex, page: Page): Promise<Page> {
   if (tokenIds.length === 0) {
     return page;
   }
-  // A queue of its own, so that the sweep neither delays nor fails the wallet's other calls.
-  const { client, blockNumber, signal } = index.snapshot;
-  const snapshot = new Snapshot(client, blockNumber, signal);
-  const results = await snapshot.callAll(
+  const results = await index.snapshot.fork().callAll(
     tokenIds.map(tokenId => ({
       view: OWNER_SUFFIX,
       target: index.managerAddress,

@@ -1,38 +1,43 @@
 import {
   MINUTE_MS,
   NETWORKS,
+  SECOND_MS,
   type Block,
   type NetworkId,
 } from '@rangebell/core';
 import { delay, mapValues, random } from 'es-toolkit';
+import pLimit from 'p-limit';
 import { numberToHex } from 'viem';
 import { RpcEndpoint, type RpcRequest } from './RpcEndpoint';
-import { RpcError, type RpcErrorKind } from './RpcError';
+import { hasErrorKind, RpcError, type RpcErrorKind } from './RpcError';
 import { getRpcUrlVariable, type RpcUrls } from './rpcUrls';
 import { blockSchema } from './schemas';
 
 /** Attempts per endpoint. A kind that is absent gets one. */
-const MAX_ATTEMPTS_BY_KIND: Partial<Record<RpcErrorKind, number>> = {
-  rate_limited: 7,
+type AttemptLimits = Partial<Record<RpcErrorKind, number>>;
+
+const MAX_ATTEMPTS: AttemptLimits = {
   unavailable: 3,
   missing_block: 3,
   rejected: 2,
   timeout: 2,
 };
+const MAX_QUEUED_ATTEMPTS: AttemptLimits = { ...MAX_ATTEMPTS, rate_limited: 7 };
+/** Requests that retry a rate limit at once. The others wait, so that a burst slows to the provider's rate. */
+const RETRY_QUEUE_CONCURRENCY = 4;
+/** A live endpoint that needs a smaller or later request is a better prospect than a failing one. */
+const LIMIT_ERROR_KINDS: RpcErrorKind[] = ['too_large', 'rate_limited'];
 /** Most specific first. */
 const REQUEST_ERROR_KINDS: RpcErrorKind[] = [
   'reverted',
-  'too_large',
+  ...LIMIT_ERROR_KINDS,
   'missing_block',
   'rejected',
 ];
-const FIRST_BACKOFF_MS = 100;
 /** An older head block means that the node is lagging or frozen. */
-const MAX_HEAD_AGE_MS = MINUTE_MS;
+export const MAX_HEAD_AGE_MS = MINUTE_MS;
 
-function getBackoffMs(attempt: number): number {
-  return FIRST_BACKOFF_MS * 2 ** (attempt - 1) * random(1, 1.5);
-}
+export type RpcOptions = { requestTimeoutMs?: number; firstBackoffMs?: number };
 
 /** Returns an RpcError and rethrows anything else, such as an abort. */
 function catchRpcError(error: unknown): RpcError {
@@ -48,16 +53,40 @@ export class RpcClient {
   /** The endpoint that answered last comes first. */
   private endpoints: RpcEndpoint[];
   private highestBlockNumber = 0;
+  private readonly firstBackoffMs: number;
+  private readonly queueRetry = pLimit(RETRY_QUEUE_CONCURRENCY);
 
-  constructor(network: NetworkId, urls: string[]) {
+  constructor(
+    network: NetworkId,
+    urls: string[],
+    { requestTimeoutMs = 8 * SECOND_MS, firstBackoffMs = 100 }: RpcOptions = {},
+  ) {
     this.network = network;
+    this.firstBackoffMs = firstBackoffMs;
     this.endpoints = urls.map(
-      (url, index) => new RpcEndpoint(network, url, index),
+      (url, index) => new RpcEndpoint(network, url, index, requestTimeoutMs),
     );
   }
 
-  /** Tries each endpoint in turn, then backs off and tries those again whose error may pass. */
   async request<Result>(request: RpcRequest<Result>): Promise<Result> {
+    const { retryRateLimit = true } = request;
+    try {
+      return await this.sendWithFailover(request, MAX_ATTEMPTS);
+    } catch (error) {
+      if (!retryRateLimit || !hasErrorKind(error, 'rate_limited')) {
+        throw error;
+      }
+      return this.queueRetry(() =>
+        this.sendWithFailover(request, MAX_QUEUED_ATTEMPTS),
+      );
+    }
+  }
+
+  /** Tries each endpoint in turn, then backs off and tries those again whose error may pass. */
+  private async sendWithFailover<Result>(
+    request: RpcRequest<Result>,
+    maxAttempts: AttemptLimits,
+  ): Promise<Result> {
     const remainingEndpoints = new Set(this.endpoints);
     const finalErrors: RpcError[] = [];
     for (let attempt = 1; ; attempt++) {
@@ -67,19 +96,19 @@ export class RpcClient {
           this.preferEndpoint(endpoint);
           return outcome;
         }
-        if (attempt >= (MAX_ATTEMPTS_BY_KIND[outcome.kind] ?? 1)) {
+        if (attempt >= (maxAttempts[outcome.kind] ?? 1)) {
           remainingEndpoints.delete(endpoint);
           finalErrors.push(outcome);
         }
       }
-      // A smaller request to a live endpoint is faster than waiting for a failing one.
       if (
         remainingEndpoints.size === 0 ||
-        finalErrors.some(({ kind }) => kind === 'too_large')
+        finalErrors.some(({ kind }) => LIMIT_ERROR_KINDS.includes(kind))
       ) {
         throw this.selectError(finalErrors);
       }
-      await delay(getBackoffMs(attempt), { signal: request.signal });
+      const backoffMs = this.firstBackoffMs * 2 ** (attempt - 1);
+      await delay(backoffMs * random(1, 1.5), { signal: request.signal });
     }
   }
 
@@ -146,9 +175,12 @@ export class RpcClient {
 export type RpcClients = Record<NetworkId, RpcClient>;
 
 /** The client of a network without a URL rejects every request. */
-export function createRpcClients(urls: RpcUrls): RpcClients {
+export function createRpcClients(
+  urls: RpcUrls,
+  options?: RpcOptions,
+): RpcClients {
   return mapValues(
     NETWORKS,
-    (_, network) => new RpcClient(network, urls[network] ?? []),
+    (_, network) => new RpcClient(network, urls[network] ?? [], options),
   );
 }

@@ -1,19 +1,21 @@
-import {
-  MINUTE_MS,
-  NETWORKS,
-  SECOND_MS,
-  type NetworkId,
-} from '@rangebell/core';
+import { MINUTE_MS, NETWORKS, type NetworkId } from '@rangebell/core';
 import { http, type EIP1193RequestFn, type HttpTransportConfig } from 'viem';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { classifyError } from './classifyError';
-import { RpcError } from './RpcError';
+import { RpcError, type RpcErrorKind } from './RpcError';
 import { quantitySchema } from './schemas';
 
-const REQUEST_TIMEOUT_MS = 8 * SECOND_MS;
 /** Nodes run a batch's calls one after another, so batches stay small. */
 const BATCH_SIZE = 4;
 const BATCHING_PAUSE_MS = 10 * MINUTE_MS;
+/** Errors that say nothing about the provider's support for batches. */
+const BATCH_INDEPENDENT_KINDS: RpcErrorKind[] = [
+  'rate_limited',
+  'missing_block',
+  'reverted',
+];
+
+const urlSchema = z.url({ protocol: /^https?$/ });
 
 export type RpcRequest<Result> = {
   method: string;
@@ -22,34 +24,49 @@ export type RpcRequest<Result> = {
   signal?: AbortSignal;
   /** Lets concurrent requests share one HTTP request. */
   isBatchable?: boolean;
+  /** Defaults to true. */
+  retryRateLimit?: boolean;
 };
 
 /** config.request is the bare transport, without viem's retries: RpcClient retries across endpoints. */
 function createTransport(
   url: string,
-  batch: HttpTransportConfig['batch'],
+  config: HttpTransportConfig,
 ): EIP1193RequestFn {
-  return http(url, { batch, timeout: REQUEST_TIMEOUT_MS })({}).config.request;
+  return http(url, config)({}).config.request;
 }
 
 /** One RPC URL. The URL stays inside the transports and appears in no error. */
 export class RpcEndpoint {
   private readonly name: string;
   private readonly expectedChainId: number;
+  private readonly hasValidUrl: boolean;
   private readonly singleTransport: EIP1193RequestFn;
   private readonly batchTransport: EIP1193RequestFn;
   private isChainIdVerified = false;
   private batchingPausedUntil = 0;
 
-  constructor(network: NetworkId, url: string, index: number) {
+  constructor(
+    network: NetworkId,
+    url: string,
+    index: number,
+    timeoutMs: number,
+  ) {
     this.name = `${network} endpoint ${index + 1}`;
     this.expectedChainId = NETWORKS[network].chainId;
-    this.singleTransport = createTransport(url, false);
-    this.batchTransport = createTransport(url, { batchSize: BATCH_SIZE });
+    this.hasValidUrl = urlSchema.safeParse(url).success;
+    this.singleTransport = createTransport(url, { timeout: timeoutMs });
+    this.batchTransport = createTransport(url, {
+      timeout: timeoutMs,
+      batch: { batchSize: BATCH_SIZE },
+    });
   }
 
   /** Verifies the chain id alongside the first request, which saves a round trip. */
   async request<Result>(request: RpcRequest<Result>): Promise<Result> {
+    if (!this.hasValidUrl) {
+      throw new RpcError('invalid_url', this.name);
+    }
     const [result] = await Promise.all([
       request.isBatchable && Date.now() >= this.batchingPausedUntil
         ? this.sendInBatch(request)
@@ -82,7 +99,10 @@ export class RpcEndpoint {
     try {
       return await this.send(this.batchTransport, request);
     } catch (error) {
-      if (!(error instanceof RpcError) || error.kind === 'rate_limited') {
+      if (
+        !(error instanceof RpcError) ||
+        BATCH_INDEPENDENT_KINDS.includes(error.kind)
+      ) {
         throw error;
       }
       const result = await this.send(this.singleTransport, request);

@@ -16,7 +16,9 @@ import {
   type LocalPool,
 } from '../../../dev/chains';
 
-export const MINT_REQUEST = {
+export const FAST_RETRIES = { firstBackoffMs: 1 };
+
+const MINT_REQUEST = {
   tickLower: -1200,
   tickUpper: 1200,
   liquidity: 10n ** 15n,
@@ -39,7 +41,7 @@ export async function startReaderFixture(protocols?: Protocol[]) {
 
   function createReader(options: ReaderOptions = {}) {
     return createChainReader({
-      rpcClients: createRpcClients({ base: [proxy.url] }),
+      rpcClients: createRpcClients({ base: [proxy.url] }, FAST_RETRIES),
       cache: createMemoryChainCache(),
       ...options,
     });

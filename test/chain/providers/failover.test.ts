@@ -7,6 +7,7 @@ import {
   type RpcProxyOptions,
 } from '../../../dev/chains';
 import {
+  FAST_RETRIES,
   startReaderFixture,
   type ReaderFixture,
 } from '../discovery/readerFixture';
@@ -54,7 +55,7 @@ afterAll(() => Promise.all([faultyProxy.stop(), fixture.stop()]));
 
 function scanWallet(urls: string[], signal?: AbortSignal) {
   const reader = fixture.createReader({
-    rpcClients: createRpcClients({ base: urls }),
+    rpcClients: createRpcClients({ base: urls }, FAST_RETRIES),
   });
   return reader.readWallet('base', { owner, knownPositions: [] }, { signal });
 }
@@ -90,12 +91,16 @@ test('a frozen endpoint gives way to one with a newer head', async () => {
   );
 });
 
-test('an endpoint that hangs gives way after the request timeout', async () => {
+test('a request that hangs is sent to the next endpoint after its timeout', async () => {
   faultyProxy.setOptions({ interceptRequest: () => 'hang' });
+  const client = createRpcClients(
+    { base: [faultyUrl, fixture.chain.url] },
+    { requestTimeoutMs: 1000 },
+  ).base;
 
-  const { positions } = await scanWallet([faultyUrl, fixture.proxy.url]);
+  const { number } = await client.readHeadBlock();
 
-  expect(positions).toHaveLength(1);
+  expect(BigInt(number)).toBe(await fixture.chain.client.getBlockNumber());
 });
 
 test('later requests skip an endpoint that failed', async () => {
@@ -126,3 +131,12 @@ test('the abort signal ends a read that hangs', async () => {
 test('a network without a URL fails and names its setting', async () => {
   await expect(scanWallet([])).rejects.toThrow('RPC_URL_BASE');
 });
+
+test.each(['127.0.0.1:1', 'ws://127.0.0.1:1'])(
+  '%s is reported as an invalid URL',
+  async url => {
+    await expect(scanWallet([url])).rejects.toMatchObject({
+      kind: 'invalid_url',
+    });
+  },
+);
