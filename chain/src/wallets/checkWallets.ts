@@ -16,6 +16,7 @@ import {
   compareStakers,
   type Comparison,
 } from './comparisons';
+import { isolateRateLimit } from './isolateRateLimit';
 
 async function compareGaugeCounts(
   context: ReadContext,
@@ -32,7 +33,7 @@ function getOwners(items: { owner: Address }[]): Set<Address> {
   return new Set(items.map(({ owner }) => owner));
 }
 
-export async function checkWallets(
+async function compareWallets(
   context: ReadContext,
   wallets: WalletQuery[],
 ): Promise<WalletsCheck> {
@@ -70,4 +71,27 @@ export async function checkWallets(
       ...unsupportedPositions,
     ]),
   };
+}
+
+export async function checkWallets(
+  context: ReadContext,
+  wallets: WalletQuery[],
+): Promise<WalletsCheck> {
+  try {
+    return await compareWallets(context, wallets);
+  } catch (error) {
+    const { results: checks, refusedItems: refusedWallets } =
+      await isolateRateLimit(context, error, wallets, compareWallets);
+    return {
+      block: context.block,
+      tickByPoolAddress: new Map(
+        checks.flatMap(check => [...check.tickByPoolAddress]),
+      ),
+      changedOwners: new Set(checks.flatMap(check => [...check.changedOwners])),
+      unreadableOwners: new Set([
+        ...checks.flatMap(check => [...check.unreadableOwners]),
+        ...getOwners(refusedWallets),
+      ]),
+    };
+  }
 }

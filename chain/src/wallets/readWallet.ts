@@ -1,20 +1,20 @@
 import {
   MAX_POSITIONS_PER_WALLET,
-  NETWORKS,
   TooManyPositionsError,
-  type Address,
   type PositionReading,
   type PositionRef,
   type WalletQuery,
   type WalletReading,
 } from '@rangebell/core';
 import { sumBy } from 'es-toolkit';
-import type { Snapshot } from '../batch/Snapshot';
 import { readHoldings } from '../discovery/readHoldings';
-import { NFT } from '../protocols/nftViews';
 import type { ReadContext } from '../ReadContext';
+import { assertManagerExists } from './assertManagerExists';
+import { isolateRateLimit } from './isolateRateLimit';
 import { readKnownPosition, type PositionOutcome } from './readKnownPosition';
 import { readNewPositions } from './readNewPositions';
+
+type WalletOutcome = { outcomes: PositionOutcome[]; unlistedCount: number };
 
 function getReadings(outcomes: PositionOutcome[]): PositionReading[] {
   return outcomes
@@ -31,38 +31,24 @@ function getRefs(
   );
 }
 
-/** A node that is still syncing has the right chain id and no contracts, which must not read as an empty wallet. */
-async function assertManagerExists(
-  snapshot: Snapshot,
-  owner: Address,
-): Promise<void> {
-  const { network, blockNumber } = snapshot;
-  const results = await Promise.all(
-    NETWORKS[network].deployments.map(({ positionManager }) =>
-      snapshot.call(NFT.balanceOf, positionManager, owner),
-    ),
+function readKnownPositions(
+  context: ReadContext,
+  { owner, knownPositions }: WalletQuery,
+): Promise<PositionOutcome[]> {
+  return Promise.all(
+    knownPositions.map(position => readKnownPosition(context, owner, position)),
   );
-  if (results.every(({ status }) => status === 'empty')) {
-    throw new Error(
-      `No position manager of ${network} has code at block ${blockNumber}`,
-    );
-  }
 }
 
 /** Takes one round trip when the known positions account for every count. */
-export async function readWallet(
+async function readAllPositions(
   context: ReadContext,
   wallet: WalletQuery,
-): Promise<WalletReading> {
-  const { owner, knownPositions } = wallet;
+): Promise<WalletOutcome> {
   const [holdings, knownOutcomes] = await Promise.all([
-    readHoldings(context, owner),
-    Promise.all(
-      knownPositions.map(position =>
-        readKnownPosition(context, owner, position),
-      ),
-    ),
-    assertManagerExists(context.snapshot, owner),
+    readHoldings(context, wallet.owner),
+    readKnownPositions(context, wallet),
+    assertManagerExists(context.snapshot),
   ]);
 
   const positionCount = sumBy(holdings, holding => holding.positionCount ?? 0);
@@ -76,15 +62,50 @@ export async function readWallet(
       readNewPositions(context, wallet, holding, knownReadings),
     ),
   );
-  const outcomes = knownOutcomes.concat(
-    discoveries.flatMap(discovery => discovery.outcomes),
+  return {
+    outcomes: knownOutcomes.concat(
+      discoveries.flatMap(discovery => discovery.outcomes),
+    ),
+    unlistedCount: sumBy(discoveries, discovery => discovery.unlistedCount),
+  };
+}
+
+/** Skips discovery: the unreadable positions already make the scan incomplete. */
+async function recoverKnownPositions(
+  context: ReadContext,
+  wallet: WalletQuery,
+  error: unknown,
+): Promise<WalletOutcome> {
+  const { results, refusedItems } = await isolateRateLimit(
+    context,
+    error,
+    wallet.knownPositions,
+    (groupContext, knownPositions) =>
+      readKnownPositions(groupContext, { ...wallet, knownPositions }),
   );
+  const refusedOutcomes = refusedItems.map(
+    ({ managerAddress, positionKey }): PositionOutcome => ({
+      status: 'unreadable',
+      ref: { managerAddress, positionKey },
+    }),
+  );
+  return { outcomes: results.flat().concat(refusedOutcomes), unlistedCount: 0 };
+}
+
+export async function readWallet(
+  context: ReadContext,
+  wallet: WalletQuery,
+): Promise<WalletReading> {
+  const { outcomes, unlistedCount } = await readAllPositions(
+    context,
+    wallet,
+  ).catch(error => recoverKnownPositions(context, wallet, error));
   return {
     block: context.block,
     positions: getReadings(outcomes),
     burned: getRefs(outcomes, 'burned'),
     transferred: getRefs(outcomes, 'transferred'),
     unreadable: getRefs(outcomes, 'unreadable'),
-    unlistedCount: sumBy(discoveries, discovery => discovery.unlistedCount),
+    unlistedCount,
   };
 }
