@@ -22,7 +22,6 @@ export function getFunctionsBuildOptions(
     bundle: true,
     platform: 'node',
     target: 'node20',
-    sourcemap: true,
     metafile: true,
   } satisfies BuildOptions;
 }

@@ -30,5 +30,6 @@ export async function listPushes(page: Page): Promise<RecordedPush[]> {
     localStorage.getItem('dev.pushToken'),
   );
   const response = await page.request.get('/dev/pushes');
-  return (await response.json()).filter(push => push.token === token);
+  const pushes: RecordedPush[] = await response.json();
+  return pushes.filter(push => push.token === token);
 }
