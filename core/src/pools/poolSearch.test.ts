@@ -29,11 +29,21 @@ describe('pool search', () => {
     ['cbBTC', 'btc'],
     ['USDC.e', 'usdc.e'],
     ['PT-sUSDe', 'pt-susde/usdc'],
+    ['SUPERLONGSYMBOL', 'superlongsymbol/usdc'],
     ['币安人生', '币安'],
   ])('finds %s by "%s"', (token0Symbol, text) => {
     expect(getPoolSearchKeys(buildPool({ token0Symbol }))).toContain(
       toPoolSearchKey(text),
     );
+  });
+
+  it('keeps the longest symbols within 40,000 index entries', () => {
+    // In lower case, İ becomes two characters.
+    const pool = buildPool({
+      token0Symbol: `AETH${'İ'.repeat(16)}`,
+      token1Symbol: `CBTC${'İ'.repeat(16)}`,
+    });
+    expect(getPoolSearchKeys(pool).length * 13).toBeLessThan(40_000);
   });
 
   it('has an empty key for blank text', () => {

@@ -1,5 +1,5 @@
-import { range, uniq } from 'es-toolkit';
-import type { PoolDescriptor } from '../documents';
+import { compact, range, uniq } from 'es-toolkit';
+import { addressSchema, type PoolDescriptor } from '../documents';
 
 const WORD_SEPARATOR_PATTERN = /[\s/,|-]+/;
 
@@ -7,6 +7,8 @@ const WORD_SEPARATOR_PATTERN = /[\s/,|-]+/;
 const UNDERLYING_ASSET_PATTERN = /(eth|btc|usd|bnb|avax|pol|matic|sol).*/;
 
 const MAX_WORDS_PER_SYMBOL = 2;
+/** Keys grow with its square. Each has 13 index entries, and a document may have 40,000. */
+const MAX_PREFIX_LENGTH = 8;
 const MAX_SEARCH_WORDS = 2 * MAX_WORDS_PER_SYMBOL;
 /** The length of a token address. A private key is longer. */
 const MAX_SEARCH_WORD_LENGTH = 42;
@@ -28,16 +30,22 @@ function joinIntoKey(words: string[]): string {
   return [...words].sort().join('/');
 }
 
-function getPrefixes(text: string): string[] {
-  const characters = Array.from(text);
-  return range(characters.length).map(index =>
-    characters.slice(0, index + 1).join(''),
-  );
+function getPrefix(text: string, length: number): string {
+  return Array.from(text).slice(0, length).join('');
 }
 
 function getWordPrefixes(word: string): string[] {
-  const underlyingAsset = UNDERLYING_ASSET_PATTERN.exec(word)?.[0] ?? '';
-  return [...getPrefixes(word), ...getPrefixes(underlyingAsset)];
+  const underlyingAsset = UNDERLYING_ASSET_PATTERN.exec(word)?.[0];
+  const prefixes = compact([word, underlyingAsset]).flatMap(text =>
+    range(1, MAX_PREFIX_LENGTH + 1).map(length => getPrefix(text, length)),
+  );
+  return uniq(prefixes);
+}
+
+function toKeyWord(word: string): string {
+  return addressSchema.safeParse(word).success
+    ? word
+    : getPrefix(word, MAX_PREFIX_LENGTH);
 }
 
 /**
@@ -71,7 +79,9 @@ export function toPoolSearchKey(text: string): string {
   const isSearchable =
     words.length <= MAX_SEARCH_WORDS &&
     words.every(word => word.length <= MAX_SEARCH_WORD_LENGTH);
-  return isSearchable ? joinIntoKey(words.slice(-2)) : UNMATCHABLE_KEY;
+  return isSearchable
+    ? joinIntoKey(words.slice(-2).map(toKeyWord))
+    : UNMATCHABLE_KEY;
 }
 
 /** Returns the normalized term, or null unless text looks like one or two token symbols. */
