@@ -32,6 +32,15 @@ describe('splitIntoHourSegments', () => {
     ).toEqual([{ hourStart: 3 * HOUR_MS, fromBlock: 310, toBlock: 320 }]);
   });
 
+  it('splits an hour of more than 5,000 blocks', () => {
+    expect(
+      splitIntoHourSegments({ fromBlock: 300, toBlock: 5300 }, boundaries),
+    ).toEqual([
+      { hourStart: 3 * HOUR_MS, fromBlock: 300, toBlock: 5299 },
+      { hourStart: 3 * HOUR_MS, fromBlock: 5300, toBlock: 5300 },
+    ]);
+  });
+
   it('returns nothing without new blocks', () => {
     expect(
       splitIntoHourSegments({ fromBlock: 321, toBlock: 320 }, boundaries),

@@ -2,6 +2,9 @@ import { range } from 'es-toolkit';
 import { DAY_MS, HOUR_MS } from '../durations';
 import type { BlockRange } from './PoolReader';
 
+/** Progress is stored per segment, and a slow provider cannot serve Base's 18,000 blocks an hour within one run. */
+const MAX_SEGMENT_BLOCK_COUNT = 5000;
+
 /** The first block at or after the start of a clock hour. */
 export type HourBoundary = { hourStart: number; blockNumber: number };
 
@@ -22,14 +25,16 @@ export function splitIntoHourSegments(
   blockRange: BlockRange,
   boundaries: HourBoundary[],
 ): HourSegment[] {
-  return boundaries
-    .map(({ hourStart, blockNumber }, index) => {
-      const nextBlockNumber = boundaries[index + 1]?.blockNumber ?? Infinity;
-      return {
+  return boundaries.flatMap(({ hourStart, blockNumber }, index) => {
+    const nextBlockNumber = boundaries[index + 1]?.blockNumber ?? Infinity;
+    const firstBlock = Math.max(blockNumber, blockRange.fromBlock);
+    const lastBlock = Math.min(nextBlockNumber - 1, blockRange.toBlock);
+    return range(firstBlock, lastBlock + 1, MAX_SEGMENT_BLOCK_COUNT).map(
+      fromBlock => ({
         hourStart,
-        fromBlock: Math.max(blockNumber, blockRange.fromBlock),
-        toBlock: Math.min(nextBlockNumber - 1, blockRange.toBlock),
-      };
-    })
-    .filter(segment => segment.fromBlock <= segment.toBlock);
+        fromBlock,
+        toBlock: Math.min(fromBlock + MAX_SEGMENT_BLOCK_COUNT - 1, lastBlock),
+      }),
+    );
+  });
 }

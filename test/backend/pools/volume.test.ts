@@ -162,6 +162,39 @@ describe('24-hour volume', () => {
     expect(await getVolume()).toBeCloseTo(1200);
   });
 
+  it('keeps the hour boundaries that a partly failed search found', async () => {
+    const findFirstBlockAt = jest
+      .spyOn(context.poolReader, 'findFirstBlockAt')
+      .mockRejectedValueOnce(new Error('rate limited'));
+    await refreshNetworkPools(context, 'base');
+    findFirstBlockAt.mockClear();
+
+    await refreshAfter(context, PERIOD_MS);
+
+    expect(findFirstBlockAt).toHaveBeenCalledTimes(1);
+  });
+
+  it('is unknown while an hour boundary is missing', async () => {
+    jest
+      .spyOn(context.poolReader, 'findFirstBlockAt')
+      .mockRejectedValueOnce(new Error('rate limited'));
+
+    await refreshNetworkPools(context, 'base');
+
+    expect(await getVolume()).toBeNull();
+  });
+
+  it('is left to the next run when slow pool reads bring the task near its timeout', async () => {
+    jest.spyOn(context.poolReader, 'readPools').mockImplementation(async () => {
+      context.clock.now += 10 * MINUTE_MS;
+      return [pool];
+    });
+
+    await refreshNetworkPools(context, 'base');
+
+    expect(context.poolReader.countedRanges).toEqual([]);
+  });
+
   it('recovers from an outage longer than a day', async () => {
     await refreshNetworkPools(context, 'base');
     context.poolReader.swaps.push({

@@ -3,10 +3,10 @@ import {
   EMPTY_SWAP_LEDGER,
   findVolumeSide,
   getSwapValues,
+  getTrailingHourStarts,
   HOUR_MS,
   MINUTE_MS,
   splitIntoHourSegments,
-  type HourlyTick,
   type HourSegment,
   type Pricing,
   type SwapLedger,
@@ -16,16 +16,19 @@ import {
 import { keyBy, uniq } from 'es-toolkit';
 import { logger } from 'firebase-functions/logger';
 import type { BackendContext } from '../../context';
+import { describeError } from '../../describeError';
 import type { RefreshRun } from './startRefreshRun';
 
-/** Leaves the task enough time to store its progress. */
-const COUNTING_TIMEOUT_MS = 6 * MINUTE_MS;
+/** Measured from the start of the run, so that the task can store its progress however long the pool reads took. */
+const COUNTING_DEADLINE_MS = 9 * MINUTE_MS;
 
 export type PoolActivity = {
   pool: ValuedPool;
   ledger: SwapLedger;
-  /** The tick at the end of each hour that this run counted, where its logs tell. */
-  closingTicks: HourlyTick[];
+  /** The tick after the last swap that this run counted. Null when there was none, or it drained the pool. */
+  lastTick: number | null;
+  /** lastTick at the end of each hour that this run counted, keyed by that time. */
+  closingTicks: Map<number, number | null>;
 };
 
 function recordSegment(
@@ -36,14 +39,10 @@ function recordSegment(
 ): void {
   const values = totals ? getSwapValues(pricing, activity.pool, totals) : null;
   activity.ledger = appendSegment(activity.ledger, segment, values);
-
-  const openingTick = activity.closingTicks.find(
-    point => point.time === segment.hourStart,
-  )?.tick;
-  const tick = totals ? totals.lastTick : (openingTick ?? null);
-  if (tick !== null) {
-    activity.closingTicks.push({ time: segment.hourStart + HOUR_MS, tick });
+  if (totals) {
+    activity.lastTick = totals.lastTick;
   }
+  activity.closingTicks.set(segment.hourStart + HOUR_MS, activity.lastTick);
 }
 
 /**
@@ -52,8 +51,8 @@ function recordSegment(
  * were completed, and the next run resumes from there.
  */
 export async function countNewSwaps(
-  { poolReader }: BackendContext,
-  { network, head, hourBoundaries, previousState }: RefreshRun,
+  { poolReader, getNow }: BackendContext,
+  { network, startedAt, head, hourBoundaries, previousState }: RefreshRun,
   pools: ValuedPool[],
   pricing: Pricing,
 ): Promise<PoolActivity[]> {
@@ -61,8 +60,16 @@ export async function countNewSwaps(
   const activities = pools.map<PoolActivity>(pool => ({
     pool,
     ledger: entries[pool.poolAddress]?.ledger ?? EMPTY_SWAP_LEDGER,
-    closingTicks: [],
+    lastTick: null,
+    closingTicks: new Map(),
   }));
+  const remainingMs = startedAt + COUNTING_DEADLINE_MS - getNow();
+  const hasEveryBoundary =
+    hourBoundaries.length === getTrailingHourStarts(head.time).length;
+  if (remainingMs <= 0 || !hasEveryBoundary) {
+    return activities;
+  }
+
   const pricedActivities = activities.filter(
     ({ pool }) => findVolumeSide(pricing, pool) !== null,
   );
@@ -70,7 +77,7 @@ export async function countNewSwaps(
   const cursors = uniq(
     pricedActivities.map(({ ledger }) => ledger.cursorBlock),
   ).sort((first, second) => second - first);
-  const signal = AbortSignal.timeout(COUNTING_TIMEOUT_MS);
+  const signal = AbortSignal.timeout(remainingMs);
 
   async function countFromCursor(fromBlock: number) {
     const group = pricedActivities.filter(
@@ -97,7 +104,10 @@ export async function countNewSwaps(
       await countFromCursor(cursor);
     }
   } catch (error) {
-    logger.warn('Swap counting stopped early', error, { network });
+    logger.warn('Swap counting stopped early', {
+      network,
+      error: describeError(error),
+    });
   }
   return activities;
 }

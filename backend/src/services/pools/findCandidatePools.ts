@@ -2,6 +2,7 @@ import { MINUTE_MS, type PoolRef } from '@rangebell/core';
 import { uniqBy } from 'es-toolkit';
 import { logger } from 'firebase-functions/logger';
 import type { BackendContext } from '../../context';
+import { describeError } from '../../describeError';
 import type { RefreshRun } from './startRefreshRun';
 
 const DISCOVERY_TIMEOUT_MS = MINUTE_MS;
@@ -22,7 +23,10 @@ async function findRecentlyTradedPools(
     );
   } catch (error) {
     // Some providers serve no logs. The other sources still find pools.
-    logger.warn('Pool discovery from logs failed', error, { network });
+    logger.warn('Pool discovery from logs failed', {
+      network,
+      error: describeError(error),
+    });
     return [];
   }
 }

@@ -25,9 +25,11 @@ export async function recordPriceHistories(
   };
 
   for (const { pool, closingTicks } of activities) {
-    closingTicks
-      .filter(point => point.time <= hourStart)
-      .forEach(point => addPoint(pool, point));
+    for (const [time, tick] of closingTicks) {
+      if (time <= hourStart && tick !== null) {
+        addPoint(pool, { time, tick });
+      }
+    }
   }
   if (previousState.hourBoundaries.at(-1)?.hourStart !== hourStart) {
     [...activities.map(({ pool }) => pool), ...trackedPools]

@@ -17,6 +17,13 @@ import { startRefreshRun } from './startRefreshRun';
 /** Bounds the task however many pools users hold. */
 const MAX_TRACKED_POOLS = 5000;
 
+type RefreshCounts = {
+  candidateCount: number;
+  poolCount: number;
+  /** Tracked pools beyond MAX_TRACKED_POOLS. */
+  skippedPoolCount: number;
+};
+
 /**
  * Refreshes one network's token prices, pools and price histories. The state
  * is saved last and whole, so a repeated, interrupted or overlapping run
@@ -25,15 +32,13 @@ const MAX_TRACKED_POOLS = 5000;
 export async function refreshNetworkPools(
   context: BackendContext,
   network: NetworkId,
-): Promise<{ candidateCount: number; poolCount: number }> {
+): Promise<RefreshCounts> {
   const { db, poolReader } = context;
   const run = await startRefreshRun(context, network);
   const { head, updatedAt, hourBoundaries } = run;
 
-  const trackedPools = (await listTrackedPools(db, network)).slice(
-    0,
-    MAX_TRACKED_POOLS,
-  );
+  const allTrackedPools = await listTrackedPools(db, network);
+  const trackedPools = allTrackedPools.slice(0, MAX_TRACKED_POOLS);
   const candidates = await findCandidatePools(context, run, trackedPools);
   const snapshots = await poolReader.readPools(network, candidates);
 
@@ -56,5 +61,9 @@ export async function refreshNetworkPools(
     hourBoundaries,
     pools,
   });
-  return { candidateCount: candidates.length, poolCount: pools.length };
+  return {
+    candidateCount: candidates.length,
+    poolCount: pools.length,
+    skippedPoolCount: allTrackedPools.length - trackedPools.length,
+  };
 }
