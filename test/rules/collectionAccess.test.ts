@@ -32,6 +32,7 @@ const SERVER_ONLY_PATHS = [
   'deletedAccounts/user-2',
   `outboxes/${USER_ID}`,
   'poolRefreshStates/base',
+  'rateLimits/logSearchTerm',
   'schedules/schedule-1',
   'searchTerms/term-1',
   'tokenPrices/base',

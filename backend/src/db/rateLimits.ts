@@ -8,9 +8,17 @@ const rateLimitConverter = createConverter(
   z.object({ callCount: z.int(), expiresAt: datetimeSchema }),
 );
 
-/** `users/{userId}/rateLimits/{action}`: the calls made in the window that ends at expiresAt. */
-export function getRateLimitRef(db: Firestore, userId: string, action: string) {
-  return getUserRef(db, userId)
+/**
+ * `users/{userId}/rateLimits/{action}`: the calls made in the window that ends at expiresAt.
+ * A null userId selects `rateLimits/{action}`, which all users share.
+ */
+export function getRateLimitRef(
+  db: Firestore,
+  userId: string | null,
+  action: string,
+) {
+  const parent = userId === null ? db : getUserRef(db, userId);
+  return parent
     .collection('rateLimits')
     .withConverter(rateLimitConverter)
     .doc(action);

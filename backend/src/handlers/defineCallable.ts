@@ -23,6 +23,8 @@ const DEFAULT_MAX_INSTANCES = 10;
 type CallableDefinition<Name extends CallableName> = {
   name: Name;
   rateLimit: RateLimit;
+  /** Counts all users' calls together, so that no document records who called. */
+  isRateLimitShared?: boolean;
   options?: CallableOptions;
   allowDeletedAccount?: boolean;
   handle: (
@@ -65,7 +67,7 @@ export function defineCallable<Name extends CallableName>(
     }
     const { retryAfterMs } = await consumeRateLimit(
       context,
-      auth.uid,
+      definition.isRateLimitShared ? null : auth.uid,
       name,
       rateLimit,
     );

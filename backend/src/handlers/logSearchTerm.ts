@@ -1,4 +1,4 @@
-import { getHourStart, HOUR_MS, toLoggableSearchTerm } from '@rangebell/core';
+import { getHourStart, MINUTE_MS, toLoggableSearchTerm } from '@rangebell/core';
 import type { GetContext } from '../context';
 import { addSearchTerm } from '../db/searchTerms';
 import { defineCallable } from './defineCallable';
@@ -6,7 +6,9 @@ import { defineCallable } from './defineCallable';
 export function defineLogSearchTerm(getContext: GetContext) {
   return defineCallable(getContext, {
     name: 'logSearchTerm',
-    rateLimit: { maxCalls: 60, windowMs: HOUR_MS },
+    rateLimit: { maxCalls: 20, windowMs: MINUTE_MS },
+    // The update time of a per-user limiter would match the term's create time.
+    isRateLimitShared: true,
     async handle({ db, getNow }, _userId, request) {
       const term = toLoggableSearchTerm(request.term);
       if (term !== null) {

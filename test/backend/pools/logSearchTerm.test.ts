@@ -1,8 +1,8 @@
 import { DAY_MS, MINUTE_MS } from '@rangebell/core';
 import { Timestamp } from 'firebase-admin/firestore';
-import type { CallableRequest } from 'firebase-functions/https';
-import { defineLogSearchTerm } from '../../../backend/src/handlers/logSearchTerm';
+import { getUserRef } from '../../../backend/src/db/users';
 import { NOW, USER_ID, WALLET_ADDRESS } from '../../fixtures';
+import { callFunction } from '../account/callFunction';
 import { createTestContext, type TestContext } from '../support';
 
 let context: TestContext;
@@ -13,8 +13,7 @@ beforeEach(() => {
 afterEach(() => context.dispose());
 
 async function logAndListTerms(term: string) {
-  const request = { auth: { uid: USER_ID }, data: { term } } as CallableRequest;
-  await defineLogSearchTerm(() => context).run(request);
+  await callFunction(context, 'logSearchTerm', { data: { term } });
   const snapshot = await context.db.collection('searchTerms').get();
   return snapshot.docs.map(document => document.data());
 }
@@ -30,6 +29,27 @@ describe('logSearchTerm', () => {
         expiresAt: Timestamp.fromMillis(hourStart + 30 * DAY_MS),
       },
     ]);
+  });
+
+  it("writes nothing under the caller's account", async () => {
+    await logAndListTerms('eth');
+
+    expect(
+      await getUserRef(context.db, USER_ID).listCollections(),
+    ).toHaveLength(0);
+  });
+
+  it('allows 20 calls a minute from all users together', async () => {
+    for (let index = 0; index < 20; index++) {
+      await callFunction(context, 'logSearchTerm', {
+        userId: `other-user-${index}`,
+        data: { term: 'eth' },
+      });
+    }
+
+    await expect(logAndListTerms('eth')).rejects.toMatchObject({
+      code: 'resource-exhausted',
+    });
   });
 
   it('stores nothing for an address', async () => {

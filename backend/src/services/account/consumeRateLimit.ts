@@ -6,7 +6,7 @@ export type RateLimit = { maxCalls: number; windowMs: number };
 /** Counts one call in a fixed window. retryAfterMs is 0 when the call is allowed. */
 export function consumeRateLimit(
   { db, getNow }: BackendContext,
-  userId: string,
+  userId: string | null,
   action: string,
   { maxCalls, windowMs }: RateLimit,
 ): Promise<{ retryAfterMs: number }> {
