@@ -34,6 +34,11 @@ service cloud.firestore {
       return value == null || isText(value, maxLength);
     }
 
+    // The server looks documents up by these ids, and Firestore rejects ids such as '..' and '__x__'.
+    function isDocumentId(value, maxLength) {
+      return isText(value, maxLength) && value.matches('[A-Za-z0-9][A-Za-z0-9_-]*');
+    }
+
     // Firestore integers have 64 bits; the server parses them as JavaScript numbers.
     function isSafeInteger(value) {
       return value is int && value >= -9007199254740991 && value <= 9007199254740991;
@@ -112,7 +117,8 @@ service cloud.firestore {
         function isValidFolder(folder) {
           return hasExactFields(folder, ['id', 'userId', 'name', 'kind', 'ruleValue', 'pinned', 'pinOrder', 'sortOrder'])
             && folder.id == folderId
-            && isText(folderId, 64)
+            && isDocumentId(folderId, 64)
+            && folderId != 'all'
             && folder.userId == userId
             && isText(folder.name, 40)
             && hasValidRule(folder)
@@ -128,8 +134,8 @@ service cloud.firestore {
       match /folderItems/{folderItemId} {
         function isValidFolderItem(item) {
           return hasExactFields(item, ['folderId', 'positionId', 'order'])
-            && isText(item.folderId, 64)
-            && isText(item.positionId, 160)
+            && isDocumentId(item.folderId, 64)
+            && isDocumentId(item.positionId, 160)
             && folderItemId == item.folderId + '_' + item.positionId
             && isSafeInteger(item.order);
         }

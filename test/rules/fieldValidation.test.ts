@@ -1,5 +1,7 @@
 import {
+  ALL_FOLDER_ID,
   FOLDER_KINDS,
+  getFolderItemId,
   NEAR_EDGE_PERCENTS,
   positionSchema,
   walletSchema,
@@ -138,3 +140,20 @@ test.each(['0x123', `0x${'A'.repeat(40)}`, `0x${'a'.repeat(64)}`])(
     );
   },
 );
+
+test('a folder cannot take the id of the built-in list', async () => {
+  const data = { ...CLIENT_DOCUMENTS.folder.data, id: ALL_FOLDER_ID };
+
+  expect(await canCreate(`${USER_PATH}/folders/${ALL_FOLDER_ID}`, data)).toBe(
+    false,
+  );
+});
+
+test.each([
+  ['__folder__', 'position-1'],
+  ['folder-1', '..'],
+])('a folder item cannot link %s to %s', async (folderId, positionId) => {
+  const path = `${USER_PATH}/folderItems/${getFolderItemId(folderId, positionId)}`;
+
+  expect(await canCreate(path, { folderId, positionId, order: 0 })).toBe(false);
+});
