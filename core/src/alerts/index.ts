@@ -9,5 +9,6 @@ export type { AlertPush, Push } from './buildPushes';
 export * from './completeDelivery';
 export { isAlertDue } from './decideAlert';
 export * from './getAlertConditions';
+export * from './limitAlertStates';
 export { planDelivery, type DeliveryPlan } from './planDelivery';
 export * from './rangeZone';

@@ -3,12 +3,14 @@ import {
   applyZoneChanges,
   getAlertConditions,
   isAlertDue,
+  limitAlertStates,
   MINUTE_MS,
   planDelivery,
   type DeliveryPlan,
   type User,
 } from '@rangebell/core';
 import type { Firestore } from 'firebase-admin/firestore';
+import { logger } from 'firebase-functions/logger';
 import type { BackendContext } from '../../context';
 import { getOutboxRef, type Outbox } from '../../db/outboxes';
 import { getUserRef } from '../../db/users';
@@ -16,7 +18,7 @@ import { readAlertSubjects } from './readAlertSubjects';
 
 export const OUTBOX_LEASE_MS = 3 * MINUTE_MS;
 
-/** A packed state takes at most 35 bytes and a document holds 1 MiB. Older states are dropped. */
+/** A packed state takes at most 35 bytes and a document holds 1 MiB. */
 const MAX_ALERT_STATES = 25_000;
 
 export type OutboxClaim = {
@@ -36,10 +38,16 @@ async function planOutboxDelivery(
   now: number,
 ): Promise<DeliveryPlan> {
   const conditions = getAlertConditions(user, now);
-  const states = applyZoneChanges(
+  const allStates = applyZoneChanges(
     outbox.states ?? [],
     outbox.changeBatches.flat(),
-  ).slice(-MAX_ALERT_STATES);
+  );
+  const states = limitAlertStates(allStates, MAX_ALERT_STATES);
+  if (states.length < allStates.length) {
+    logger.warn('Outbox is full', {
+      droppedStateCount: allStates.length - states.length,
+    });
+  }
   const duePositionIds = states
     .filter(state => isAlertDue(state, conditions))
     .map(state => state.positionId);
