@@ -28,7 +28,7 @@ export type Swap = {
   feePips: number | null;
 };
 
-export function isSingletonSwap({ topics: [eventTopic] }: Log): boolean {
+function isSingletonSwap({ topics: [eventTopic] }: Log): boolean {
   return SINGLETON_SWAP_TOPICS.some(topic => topic === eventTopic);
 }
 

@@ -23,7 +23,7 @@ export const alertStateSchema = z.object({
 });
 export type AlertState = z.output<typeof alertStateSchema>;
 
-export type QueuedZoneChange = ZoneChange & { alertId: string };
+type QueuedZoneChange = ZoneChange & { alertId: string };
 
 /** The alert that would bring the user up to date, or null if they are. */
 export function getPendingAlertKind({

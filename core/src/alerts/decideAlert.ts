@@ -2,7 +2,7 @@ import type { AlertKind } from '../documents';
 import { MINUTE_MS } from '../durations';
 import { getPendingAlertKind, type AlertState } from './alertState';
 
-export const REPEAT_WINDOW_MS = 30 * MINUTE_MS;
+const REPEAT_WINDOW_MS = 30 * MINUTE_MS;
 
 export type AlertConditions = {
   now: number;
@@ -13,7 +13,7 @@ export type AlertConditions = {
 
 type HoldReason = NonNullable<AlertState['holdReason']>;
 
-export type AlertDecision = { kind: AlertKind } & (
+type AlertDecision = { kind: AlertKind } & (
   | { action: 'discard'; reason: 'alerts_off' | 'position_muted' }
   | { action: 'hold'; reason: HoldReason; dueAt: number }
   | { action: 'send' }

@@ -28,7 +28,7 @@ export const poolFiguresSchema = poolSchema
     currentTick: true,
   })
   .extend({ updatedAt: z.number() });
-export type PoolFigures = z.output<typeof poolFiguresSchema>;
+type PoolFigures = z.output<typeof poolFiguresSchema>;
 
 export function toPoolDocument(
   network: NetworkId,
