@@ -17,12 +17,14 @@ const MIN_DEPTH_USD = 2500;
 const MAX_ARBITRAGE_FEE_PIPS = 30_000;
 
 /** Anyone can mint an unlisted token, so all its pools together count for at most this multiple of the depth that priced it. */
-const MAX_UNLISTED_VALUE_PER_DEPTH = 20;
+const MAX_COUNTED_VALUE_PER_DEPTH = 20;
+/** Above this multiple the token has no price, so that an airdropped position cannot inflate a user's totals. */
+const MAX_PRICED_VALUE_PER_DEPTH = 100;
 
 export type Pricing = {
   network: NetworkId;
   prices: TokenPrices;
-  /** The share of each priced unlisted token's reserves that counts toward TVL. */
+  /** The share of a token's reserves that counts toward TVL. A token that counts in full has no entry. */
   countedReserveRatios: ReadonlyMap<Address, number>;
 };
 
@@ -129,12 +131,17 @@ export function derivePricing(
   unlistedQuotes.forEach(quote => prices.set(quote.address, quote.priceUsd));
 
   const reservesUsd = sumReservesUsd(pools, prices);
-  const countedReserveRatios = new Map(
-    unlistedQuotes.map(({ address, depthUsd }) => {
-      const maxReserveUsd = depthUsd * MAX_UNLISTED_VALUE_PER_DEPTH;
-      const reserveUsd = reservesUsd.get(address) ?? 0;
-      return [address, maxReserveUsd / Math.max(reserveUsd, maxReserveUsd)];
-    }),
-  );
+  const countedReserveRatios = new Map<Address, number>();
+  for (const { address, depthUsd } of unlistedQuotes) {
+    const valuePerDepth = (reservesUsd.get(address) ?? 0) / depthUsd;
+    if (valuePerDepth > MAX_PRICED_VALUE_PER_DEPTH) {
+      prices.delete(address);
+    } else if (valuePerDepth > MAX_COUNTED_VALUE_PER_DEPTH) {
+      countedReserveRatios.set(
+        address,
+        MAX_COUNTED_VALUE_PER_DEPTH / valuePerDepth,
+      );
+    }
+  }
   return { network, prices, countedReserveRatios };
 }
