@@ -177,3 +177,12 @@ test.each([
     indexes: [],
   });
 });
+
+// `firebase firestore:indexes` exports "ttl": false, and Firestore refuses a TTL update on a wildcard.
+test('no wildcard override has a ttl key', () => {
+  expect(
+    indexFile.fieldOverrides.filter(
+      override => override.fieldPath === '*' && 'ttl' in override,
+    ),
+  ).toEqual([]);
+});
