@@ -23,8 +23,8 @@ import {
 /** geth's limit on the addresses or topics at one position of a filter. */
 const MAX_FILTER_LENGTH = 1000;
 
-/** Keeps a request short: a page spans an hour for 40 pools, and three minutes for 800. */
-const POOL_SECONDS_PER_PAGE = 144_000;
+/** A page's size sets the peak memory. It spans an hour for 20 pools, and 90 seconds for 800. */
+const POOL_SECONDS_PER_PAGE = 72_000;
 
 type LogFilter = Pick<LogQuery, 'address' | 'topics'>;
 
