@@ -24,6 +24,45 @@ test('reads a label before the address', () => {
   ]);
 });
 
+test.each([
+  `${ADDRESS},Cold storage,1200.50`,
+  `${ADDRESS}\tCold storage\tBase\t1,200.50`,
+  `"${ADDRESS}";"Cold storage";"a; note"`,
+  `Cold storage,${ADDRESS},Base`,
+])('ignores the extra columns of %s', text => {
+  expect(parseWalletList(text)).toMatchObject([
+    { address: ADDRESS, label: 'Cold storage' },
+  ]);
+});
+
+test('keeps a comma in a typed label', () => {
+  expect(parseWalletList(`${ADDRESS}, Savings, long term`)).toMatchObject([
+    { label: 'Savings, long term' },
+  ]);
+});
+
+test('rejects a row whose third column is another wallet', () => {
+  expect(parseWalletList(`${ADDRESS},Cold,${OTHER_ADDRESS}`)).toMatchObject([
+    { kind: 'rejected' },
+  ]);
+});
+
+test.each(['Address,Label,Balance', '"Name"\t"Wallet address"', 'Wallets:'])(
+  'skips the header row %s',
+  header => {
+    expect(parseWalletList(`${header}\n${ADDRESS}`)).toMatchObject([
+      { lineNumber: 2, address: ADDRESS },
+    ]);
+  },
+);
+
+test('does not take a mistyped first wallet for a header row', () => {
+  expect(parseWalletList(`0x123, Main wallet\n${ADDRESS}`)).toMatchObject([
+    { error: 'invalid' },
+    { address: ADDRESS },
+  ]);
+});
+
 test('skips empty rows and keeps the original line numbers', () => {
   const lines = parseWalletList(`\ufeff${ADDRESS}\r\n\r\n;;\r\nalice.eth\r\n`);
 

@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit';
+import Papa from 'papaparse';
 import { toChecksumAddress } from '../display';
 import { MAX_WALLET_LABEL_LENGTH, type Wallet } from '../documents';
 import type { Address } from '../networks';
@@ -27,6 +29,24 @@ const LABEL_FIRST_PATTERN = /^(.*[^\s,;])[\s,;]+"?(0x[0-9a-f]{40})"?$/i;
 const EMPTY_CELLS_PATTERN = /^[\s,;]+|[\s,;]+$/g;
 const NEEDS_QUOTES_PATTERN = /^[,;"]|[,;]$/;
 
+/** A spreadsheet puts no space after its first delimiter, and a typed line does. */
+const DELIMITER_PATTERN = /^[^\t,;]*([\t,;])(?! )/;
+const HEADER_PATTERN = /^(?!.*(?:0x|\.)).*\b(?:address|wallet)/i;
+
+/** Keeps the first two cells of a spreadsheet row, unless a later cell is a wallet. */
+function dropExtraCells(text: string): string {
+  const delimiter = DELIMITER_PATTERN.exec(text)?.[1];
+  if (delimiter === undefined) {
+    return text;
+  }
+  const cells = compact(Papa.parse<string[]>(text, { delimiter }).data.flat());
+  const extraCells = cells.slice(2);
+  const canDrop =
+    extraCells.length > 0 &&
+    extraCells.every(cell => parseAddressInput(cell).kind === 'invalid');
+  return canDrop ? Papa.unparse([cells.slice(0, 2)]) : text;
+}
+
 function parseLabel(cell: string): string | null {
   const quotedText = /^"(.*)"$/.exec(cell)?.[1];
   return (
@@ -46,7 +66,7 @@ function splitCells(text: string) {
 }
 
 function parseEntry(text: string): WalletEntry {
-  const { walletCell, labelCell } = splitCells(text);
+  const { walletCell, labelCell } = splitCells(dropExtraCells(text));
   const input = parseAddressInput(walletCell);
   if (input.kind === 'invalid' || input.kind === 'possible_secret') {
     return { kind: 'rejected', error: input.kind };
@@ -67,6 +87,13 @@ function createSecretLine(lineNumber: number): WalletLine {
   return { kind: 'rejected', error: 'possible_secret', lineNumber, text: '' };
 }
 
+function dropHeaderRow(lines: WalletLine[]): WalletLine[] {
+  const [firstLine, ...otherLines] = lines;
+  const hasHeader =
+    otherLines.length > 0 && HEADER_PATTERN.test(firstLine?.text ?? '');
+  return hasHeader ? otherLines : lines;
+}
+
 /** Parses one wallet a line, with an optional label after a comma, semicolon, tab or space. */
 export function parseWalletList(list: string): WalletLine[] {
   const lines = list.split(LINE_BREAK_PATTERN).flatMap((rawText, index) => {
@@ -84,7 +111,7 @@ export function parseWalletList(list: string): WalletLine[] {
   // A recovery phrase may be written with one word on each line.
   const isPhrase =
     lines.every(line => line.kind === 'rejected') && isPossibleSecret(list);
-  return isPhrase ? [createSecretLine(1)] : lines;
+  return isPhrase ? [createSecretLine(1)] : dropHeaderRow(lines);
 }
 
 /** The inverse of parseWalletList. */
