@@ -78,3 +78,17 @@ test('a cold start offline shows the cache and catches up on reconnecting', asyn
 
   await expect(page.getByTestId('position-row')).toHaveCount(2);
 });
+
+test('live updates continue after the connection drops repeatedly', async ({
+  page,
+}) => {
+  const userId = await startWithPositions(page, buildPositions([{}]));
+  await expect(page.getByTestId('position-row')).toHaveCount(1);
+
+  for (const isEnabled of [true, false, true, false, true, false]) {
+    await setAirplaneMode(page, isEnabled);
+  }
+  await savePositions(userId, buildPositions([{}, {}]));
+
+  await expect(page.getByTestId('position-row')).toHaveCount(2);
+});

@@ -14,6 +14,8 @@ jest.mock('firebase/firestore', () => ({
   getDocFromServer: jest.fn(mockPendingRequest),
   getDocsFromServer: jest.fn(mockPendingRequest),
   getCountFromServer: jest.fn(mockPendingRequest),
+  disableNetwork: jest.fn(async () => {}),
+  enableNetwork: jest.fn(async () => {}),
   setDoc: jest.fn(async () => {}),
   updateDoc: jest.fn(async () => {}),
   deleteDoc: jest.fn(async () => {}),

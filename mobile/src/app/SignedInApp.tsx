@@ -4,6 +4,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import PushBannerOverlay from '../components/alerts/PushBannerOverlay';
 import { useDeviceRegistration } from '../hooks/account/useDeviceRegistration';
+import { useReconnection } from '../hooks/account/useReconnection';
 import { useTimeZoneSync } from '../hooks/account/useTimeZoneSync';
 import { WALLETS_QUERY_KEY } from '../hooks/wallets/useWallets';
 import { useWidgetSync } from '../hooks/widget/useWidgetSync';
@@ -38,6 +39,7 @@ export default function SignedInApp({ isNewAccount }: Props) {
 
 /** A separate component, so that these subscriptions never re-render the navigator. */
 function BackgroundEffects({ isNewAccount }: Props) {
+  useReconnection();
   useDeviceRegistration();
   useTimeZoneSync();
   useWidgetSync();

@@ -2,6 +2,7 @@ import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useRef, useState, type PropsWithChildren } from 'react';
 import { useDevice } from '../device';
+import CacheErrorBoundary from './CacheErrorBoundary';
 import { createPersistOptions, createQueryClient } from './queryCache';
 
 type Props = PropsWithChildren<{ userId: string }>;
@@ -27,7 +28,9 @@ export default function QueryCacheProvider({ userId, children }: Props) {
       client={queryClient}
       persistOptions={persistOptions}
     >
-      <RestoreGate>{children}</RestoreGate>
+      <RestoreGate>
+        <CacheErrorBoundary>{children}</CacheErrorBoundary>
+      </RestoreGate>
     </PersistQueryClientProvider>
   );
 }
