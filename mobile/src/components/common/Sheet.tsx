@@ -10,20 +10,26 @@ type Props = {
   title: string;
   /** Replaces the default heading. */
   header?: ReactNode;
+  hasUnsavedChanges?: boolean;
   onClose: () => void;
   children: ReactNode;
 };
 
 /** A scrolling bottom sheet that fits its content. Render it only while it is open. */
-export default function Sheet({ title, header, onClose, children }: Props) {
+export default function Sheet({
+  title,
+  header,
+  children,
+  ...modalProps
+}: Props) {
   const insets = useSafeAreaInsets();
   return (
-    <SheetModal onClose={onClose}>
+    <SheetModal {...modalProps}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
           aria-label={title}
-          onAccessibilityEscape={onClose}
+
           style={[
             styles.content,
             { paddingBottom: insets.bottom + spacing.md },

@@ -1,6 +1,7 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
+  useBottomSheetModal,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import {
@@ -11,20 +12,35 @@ import {
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDevice } from '../../device';
 import { colors, opacities, radius, sizes, spacing } from '../../theme';
 
 type Props = PropsWithChildren<{
   onClose: () => void;
   /** By default the sheet is as tall as its content. */
   isFullHeight?: boolean;
+  /** Asks before a swipe or a tap outside closes the sheet. The caller must hold the unsaved state. */
+  hasUnsavedChanges?: boolean;
 }>;
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
+const DISCARD_CONFIRMATION = {
+  title: 'Discard changes?',
+  message: "What you entered hasn't been saved.",
+  confirmLabel: 'Discard',
+};
+
 export const IsInSheetContext = createContext(false);
 
 /** A bottom sheet that opens when it mounts and closes when it unmounts. */
-export default function SheetModal({ onClose, isFullHeight, children }: Props) {
+export default function SheetModal({
+  onClose,
+  isFullHeight,
+  hasUnsavedChanges,
+  children,
+}: Props) {
+  const device = useDevice();
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
 
@@ -35,10 +51,18 @@ export default function SheetModal({ onClose, isFullHeight, children }: Props) {
     return () => modal?.dismiss();
   }, []);
 
-  // onDismiss also fires after an unmount, when the parent may already show another sheet.
-  function handleDismiss() {
-    if (modalRef.current) {
+  async function handleDismiss() {
+    // onDismiss also fires after an unmount, when the parent may already show another sheet.
+    if (!modalRef.current) {
+      return;
+    }
+    if (
+      !hasUnsavedChanges ||
+      (await device.confirmAction(DISCARD_CONFIRMATION))
+    ) {
       onClose();
+    } else {
+      modalRef.current?.present();
     }
   }
 
@@ -67,9 +91,11 @@ export default function SheetModal({ onClose, isFullHeight, children }: Props) {
 }
 
 function Container({ children }: PropsWithChildren) {
+  const { dismiss } = useBottomSheetModal();
   return (
     <View
       accessibilityViewIsModal
+      onAccessibilityEscape={() => dismiss()}
       style={[StyleSheet.absoluteFill, styles.container]}
     >
       {children}

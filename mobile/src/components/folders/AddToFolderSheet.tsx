@@ -1,15 +1,15 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { useAddToFolder } from '../../hooks/folders/useAddToFolder';
 import { useFolderItems } from '../../hooks/folders/useFolderItems';
 import { useFolders } from '../../hooks/folders/useFolders';
+import { useNewFolderForm } from '../../hooks/folders/useNewFolderForm';
 import { useRemoveFromFolder } from '../../hooks/folders/useRemoveFromFolder';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
+import FormField from '../common/FormField';
 import MutationErrorBanner from '../common/MutationErrorBanner';
 import Sheet from '../common/Sheet';
 import CheckboxRow from './CheckboxRow';
-import QuickFolderForm from './QuickFolderForm';
 
 type Props = { positionId: string; onClose: () => void };
 
@@ -18,7 +18,7 @@ export default function AddToFolderSheet({ positionId, onClose }: Props) {
   const { data: items = [] } = useFolderItems();
   const addition = useAddToFolder();
   const removal = useRemoveFromFolder();
-  const [createdFolderId, setCreatedFolderId] = useState<string | null>(null);
+  const form = useNewFolderForm(addToFolder);
   const manualFolders = folders.filter(folder => folder.kind === 'manual');
 
   function isInFolder(folderId: string): boolean {
@@ -27,21 +27,24 @@ export default function AddToFolderSheet({ positionId, onClose }: Props) {
     );
   }
 
+  function addToFolder(folderId: string) {
+    addition.mutate({ folderId, positionIds: [positionId] });
+  }
+
   function toggleFolder(folderId: string) {
     if (isInFolder(folderId)) {
       removal.mutate({ folderId, positionId });
     } else {
-      addition.mutate({ folderId, positionIds: [positionId] });
+      addToFolder(folderId);
     }
   }
 
-  function handleCreated(folderId: string) {
-    setCreatedFolderId(folderId);
-    toggleFolder(folderId);
-  }
-
   return (
-    <Sheet title="Add to folder" onClose={onClose}>
+    <Sheet
+      title="Add to folder"
+      hasUnsavedChanges={form.hasTypedName}
+      onClose={onClose}
+    >
       <View>
         {manualFolders.map(({ id, name }) => (
           <CheckboxRow
@@ -58,10 +61,23 @@ export default function AddToFolderSheet({ positionId, onClose }: Props) {
           </AppText>
         )}
       </View>
-      <QuickFolderForm key={createdFolderId} onCreated={handleCreated} />
+      <FormField
+        control={form.control}
+        name="name"
+        label="New folder name"
+        onSubmitEditing={form.submitForm}
+      />
       <MutationErrorBanner mutation={addition} />
       <MutationErrorBanner mutation={removal} />
-      <Button title="Done" onPress={onClose} />
+      {form.hasTypedName ? (
+        <Button
+          title="Create folder"
+          isLoading={form.isPending}
+          onPress={form.submitForm}
+        />
+      ) : (
+        <Button title="Done" onPress={onClose} />
+      )}
     </Sheet>
   );
 }

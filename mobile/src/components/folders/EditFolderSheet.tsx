@@ -7,7 +7,7 @@ import Sheet from '../common/Sheet';
 type Props = { folder: Folder; onDelete: () => void; onClose: () => void };
 
 export default function EditFolderSheet({ folder, onDelete, onClose }: Props) {
-  const { control, submitForm, isPending } = useRenameFolderForm(
+  const { control, submitForm, isPending, isDirty } = useRenameFolderForm(
     folder,
     onClose,
   );
@@ -18,7 +18,7 @@ export default function EditFolderSheet({ folder, onDelete, onClose }: Props) {
   }
 
   return (
-    <Sheet title="Edit folder" onClose={onClose}>
+    <Sheet title="Edit folder" hasUnsavedChanges={isDirty} onClose={onClose}>
       <FormField
         control={control}
         name="name"

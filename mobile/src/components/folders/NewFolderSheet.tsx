@@ -35,7 +35,11 @@ export default function NewFolderSheet({ onClose }: Props) {
   const { positionCount } = useFolderSummary({ id: '', kind, ruleValue });
 
   return (
-    <Sheet title="New folder" onClose={onClose}>
+    <Sheet
+      title="New folder"
+      hasUnsavedChanges={form.hasTypedName}
+      onClose={onClose}
+    >
       <FormField control={form.control} name="name" label="Folder name" />
       <View>
         <ChipGroup

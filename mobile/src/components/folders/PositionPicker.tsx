@@ -1,6 +1,5 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { formatCount, type Folder, type Position } from '@rangebell/core';
-import { xor } from 'es-toolkit';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,13 +18,21 @@ import TextButton from '../common/TextButton';
 import CheckboxRow from './CheckboxRow';
 import PositionSummary from './PositionSummary';
 
-type Props = { folder: Folder; onClose: () => void };
+type Props = {
+  folder: Folder;
+  selectedIds: string[];
+  onToggle: (positionId: string) => void;
+  onClose: () => void;
+};
 
-/** The content of a full-height sheet that adds several positions to a manual folder. */
-export default function PositionPicker({ folder, onClose }: Props) {
+export default function PositionPicker({
+  folder,
+  selectedIds,
+  onToggle,
+  onClose,
+}: Props) {
   const insets = useSafeAreaInsets();
   const [searchQuery, setSearchQuery] = useState('');
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const positions = useAddablePositions(folder, searchQuery);
   const addition = useAddToFolder();
 
@@ -40,7 +47,7 @@ export default function PositionPicker({ folder, onClose }: Props) {
     <View
       role="dialog"
       aria-label="Add positions"
-      onAccessibilityEscape={onClose}
+
       style={[styles.picker, { paddingBottom: insets.bottom + spacing.md }]}
     >
       <SectionHeader title={`Add to ${folder.name}`}>
@@ -58,7 +65,7 @@ export default function PositionPicker({ folder, onClose }: Props) {
         renderItem={({ item }: { item: Position }) => (
           <CheckboxRow
             isChecked={selectedIds.includes(item.id)}
-            onPress={() => setSelectedIds(ids => xor(ids, [item.id]))}
+            onPress={() => onToggle(item.id)}
           >
             <PositionSummary position={item} />
           </CheckboxRow>

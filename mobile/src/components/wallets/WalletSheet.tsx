@@ -14,7 +14,7 @@ import Sheet from '../common/Sheet';
 type Props = { wallet: Wallet; onDelete: () => void; onClose: () => void };
 
 export default function WalletSheet({ wallet, onDelete, onClose }: Props) {
-  const { control, submitForm, isPending } = useWalletLabelForm(
+  const { control, submitForm, isPending, isDirty } = useWalletLabelForm(
     wallet,
     onClose,
   );
@@ -27,7 +27,11 @@ export default function WalletSheet({ wallet, onDelete, onClose }: Props) {
   }
 
   return (
-    <Sheet title={getWalletName(wallet)} onClose={onClose}>
+    <Sheet
+      title={getWalletName(wallet)}
+      hasUnsavedChanges={isDirty}
+      onClose={onClose}
+    >
       <View style={styles.addressRow}>
         <AppText
           variant="micro"

@@ -27,13 +27,14 @@ export function useNewFolderForm(onCreated: (folderId: string) => void) {
     resolver: zodResolver(formSchema),
     defaultValues: { name: '', kind: 'manual', ruleValue: null },
   });
-  const [kind, ruleValue] = useWatch({
+  const [name, kind, ruleValue] = useWatch({
     control: form.control,
-    name: ['kind', 'ruleValue'],
+    name: ['name', 'kind', 'ruleValue'],
   });
   const ruleOptions = getRuleOptions(kind, wallets);
   const findOption = (value: string | null) =>
     ruleOptions.find(option => option.value === value);
+  const hasTypedName = name !== '' && name !== findOption(ruleValue)?.label;
 
   // A write that timed out may still arrive, so a retry reuses its id.
   const folderIdRef = useRef<string | null>(null);
@@ -56,8 +57,7 @@ export function useNewFolderForm(onCreated: (folderId: string) => void) {
 
   /** Also names the folder after the option, unless the user has typed a name. */
   function applyRuleOption(option: RuleOption | undefined) {
-    const name = form.getValues('name');
-    if (name === '' || name === findOption(ruleValue)?.label) {
+    if (!hasTypedName) {
       form.setValue('name', option?.label ?? '');
       form.clearErrors('name');
     }
@@ -69,6 +69,12 @@ export function useNewFolderForm(onCreated: (folderId: string) => void) {
     applyRuleOption(getRuleOptions(newKind, wallets)[0]);
   }
 
+  function handleSuccess(folderId: string) {
+    folderIdRef.current = null;
+    form.reset();
+    onCreated(folderId);
+  }
+
   return {
     control: form.control,
     kind,
@@ -78,8 +84,9 @@ export function useNewFolderForm(onCreated: (folderId: string) => void) {
     selectRuleValue: (value: string | null) =>
       applyRuleOption(findOption(value)),
     submitForm: form.handleSubmit(values =>
-      mutate(values, { onSuccess: onCreated }),
+      mutate(values, { onSuccess: handleSuccess }),
     ),
     isPending,
+    hasTypedName,
   };
 }

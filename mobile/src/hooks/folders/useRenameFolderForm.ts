@@ -22,5 +22,10 @@ export function useRenameFolderForm(folder: Folder, onSaved: () => void) {
   const submitForm = form.handleSubmit(({ name }) =>
     mutate(name, { onSuccess: onSaved }),
   );
-  return { control: form.control, submitForm, isPending };
+  return {
+    control: form.control,
+    submitForm,
+    isPending,
+    isDirty: form.formState.isDirty,
+  };
 }

@@ -21,5 +21,10 @@ export function useWalletLabelForm(wallet: Wallet, onSaved: () => void) {
   const submitForm = form.handleSubmit(({ label }) =>
     mutate({ address: wallet.address, label }, { onSuccess: onSaved }),
   );
-  return { control: form.control, submitForm, isPending };
+  return {
+    control: form.control,
+    submitForm,
+    isPending,
+    isDirty: form.formState.isDirty,
+  };
 }

@@ -7,11 +7,10 @@ import EmptyState from '../../components/common/EmptyState';
 import QueryFallback from '../../components/common/QueryFallback';
 import ScreenFrame from '../../components/common/ScreenFrame';
 import ScreenHeader from '../../components/common/ScreenHeader';
-import SheetModal from '../../components/common/SheetModal';
+import AddPositionsSheet from '../../components/folders/AddPositionsSheet';
 import FolderFooter from '../../components/folders/FolderFooter';
 import FolderHeader from '../../components/folders/FolderHeader';
 import FolderPositionList from '../../components/folders/FolderPositionList';
-import PositionPicker from '../../components/folders/PositionPicker';
 import { useFolderItems } from '../../hooks/folders/useFolderItems';
 import { useFolders } from '../../hooks/folders/useFolders';
 import { useActivePositions } from '../../hooks/positions/useActivePositions';
@@ -79,9 +78,7 @@ export default function FolderScreen({ route, navigation }: Props) {
         </View>
       )}
       {isPickerOpen && (
-        <SheetModal isFullHeight onClose={closePicker}>
-          <PositionPicker folder={folder} onClose={closePicker} />
-        </SheetModal>
+        <AddPositionsSheet folder={folder} onClose={closePicker} />
       )}
     </ScreenFrame>
   );
