@@ -1,17 +1,24 @@
-import { HOUR_MS, MINUTE_MS } from '@rangebell/core';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@rangebell/core';
 import { range } from 'es-toolkit';
+import { getRateLimitRef } from '../../../backend/src/db/rateLimits';
 import { getWalletRef } from '../../../backend/src/db/wallets';
 import { getWatchRecordRef } from '../../../backend/src/db/watchRecords';
+import {
+  BASE_SCAN_COST,
+  DAILY_SCAN_BUDGET,
+} from '../../../backend/src/services/budget/scanBudget';
 import { refreshWallets } from '../../../backend/src/services/wallets/refreshWallets';
 import { trackWallet } from '../../../backend/src/services/wallets/trackWallet';
 import {
   applyWorkBudget,
   MAX_REGULAR_WALLETS,
+  POSITION_SHARE_PER_WALLET,
 } from '../../../backend/src/services/budget/workBudget';
 import { buildWallet, NOW, USER_ID } from '../../fixtures';
 import {
   addWallet,
   findWallet,
+  listPositions,
   OUT_OF_RANGE_TICK,
   replaceEntries,
   runCheckPositions,
@@ -94,15 +101,62 @@ describe('when an older wallet uses up the position budget', () => {
   });
 });
 
-test('refreshes of a very large account rewrite its figures at most every 15 minutes', async () => {
+test('a new wallet that exceeds the position budget is throttled right after its scan', async () => {
+  await addWallet(context, WALLET);
+  await getWatchRecordRef(context.db, WALLET).update({
+    positionCount: 100_000,
+  });
+  range(POSITION_SHARE_PER_WALLET + 1).forEach(() =>
+    context.chainReader.mintPosition({ owner: SECOND_WALLET.address }),
+  );
+
+  await addWallet(context, SECOND_WALLET);
+
+  expect(await findWallet(context, SECOND_WALLET)).toMatchObject({
+    throttled: true,
+  });
+});
+
+describe("a wallet added again after its first scan used up the day's scan budget", () => {
+  beforeEach(async () => {
+    // Leaves room for two scans of an empty wallet, but not for a position as well.
+    const usageId = `firstScans-${Math.floor(NOW / DAY_MS)}`;
+    await getRateLimitRef(context.db, USER_ID, usageId).set({
+      callCount: DAILY_SCAN_BUDGET - 2 * BASE_SCAN_COST,
+      expiresAt: NOW + DAY_MS,
+    });
+    context.chainReader.mintPosition();
+    await addWallet(context);
+    await getWalletRef(context.db, WALLET).delete();
+    await addWallet(context);
+  });
+
+  test('is throttled instead of scanned', async () => {
+    expect(await listPositions(context)).toEqual([]);
+    expect(await findWallet(context)).toMatchObject({
+      scanState: 'scanning',
+      throttled: true,
+    });
+  });
+
+  test('is scanned on the next day', async () => {
+    context.clock.now = Math.ceil(NOW / DAY_MS) * DAY_MS;
+
+    await runCheckPositions(context);
+
+    expect(await listPositions(context)).toHaveLength(1);
+  });
+});
+
+test('refreshes rewrite the figures of 2,400 positions at most every 4 minutes', async () => {
   await addWallet(context);
   await replaceEntries(
     context,
     WALLET,
-    range(2001).map(() => buildWatchEntry()),
+    range(2400).map(() => buildWatchEntry()),
   );
 
-  for (const minute of [0, 14, 15]) {
+  for (const minute of [0, 3, 4]) {
     context.clock.now = NOW + minute * MINUTE_MS;
     await refreshWallets(context, USER_ID);
   }

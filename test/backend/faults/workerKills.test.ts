@@ -9,7 +9,7 @@ import {
   addWallet,
   createFolder,
   IN_RANGE_TICK,
-  listCollectionIds,
+  listWalletDataCollectionIds,
   OUT_OF_RANGE_TICK,
   runCheckPositions,
   runWatchPools,
@@ -116,7 +116,7 @@ test('the retried trigger completes a wallet deletion wherever it is killed', as
     work: () => removeWalletData(context, WALLET),
     async recoverAndVerify() {
       await removeWalletData(context, WALLET);
-      expect(await listCollectionIds(context)).toEqual(['devices']);
+      expect(await listWalletDataCollectionIds(context)).toEqual([]);
     },
   });
 

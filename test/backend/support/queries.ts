@@ -1,3 +1,4 @@
+import { without } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
 import type { BackendContext } from '../../../backend/src/context';
 import { getFolderItemsCollection } from '../../../backend/src/db/folderItems';
@@ -49,6 +50,13 @@ export async function listCollectionIds(
 ): Promise<string[]> {
   const collections = await getUserRef(db, userId).listCollections();
   return collections.map(collection => collection.id);
+}
+
+/** Omits the subcollections that outlive the user's wallets. */
+export async function listWalletDataCollectionIds(
+  context: BackendContext,
+): Promise<string[]> {
+  return without(await listCollectionIds(context), 'devices', 'rateLimits');
 }
 
 export function listPushTitles({ pushSender }: TestContext): string[] {

@@ -12,6 +12,7 @@ import {
   createFolder,
   findWallet,
   listCollectionIds,
+  listWalletDataCollectionIds,
   listDocuments,
   listFolderItems,
   listPositions,
@@ -82,7 +83,7 @@ test('deleting a wallet larger than one transaction leaves nothing', async () =>
 
   await deleteWallet();
 
-  expect(await listCollectionIds(context)).toEqual(['devices']);
+  expect(await listWalletDataCollectionIds(context)).toEqual([]);
 });
 
 test('deleting a wallet removes the copies of positions that it sent away', async () => {
@@ -92,7 +93,7 @@ test('deleting a wallet removes the copies of positions that it sent away', asyn
 
   await deleteWallet();
 
-  expect(await listCollectionIds(context)).toEqual(['devices']);
+  expect(await listWalletDataCollectionIds(context)).toEqual([]);
 });
 
 test('a wallet deleted before its creation trigger runs is not tracked', async () => {
@@ -101,7 +102,7 @@ test('a wallet deleted before its creation trigger runs is not tracked', async (
 
   await trackWallet(context, WALLET);
 
-  expect(await listCollectionIds(context)).toEqual(['devices']);
+  expect(await listWalletDataCollectionIds(context)).toEqual([]);
 });
 
 test('a scan that finishes after its wallet was deleted writes nothing', async () => {
@@ -113,7 +114,7 @@ test('a scan that finishes after its wallet was deleted writes nothing', async (
   read.release();
   await scan;
 
-  expect(await listCollectionIds(context)).toEqual(['devices']);
+  expect(await listWalletDataCollectionIds(context)).toEqual([]);
 });
 
 test('a check that finishes after the account was deleted writes and sends nothing', async () => {

@@ -6,6 +6,7 @@ import { removeWalletData } from '../../../backend/src/services/wallets/removeWa
 import {
   addWallet,
   listCollectionIds,
+  listWalletDataCollectionIds,
   listWatchRecords,
   replaceEntries,
   WALLET,
@@ -52,5 +53,5 @@ test('deleting the wallet deletes its pages', async () => {
 
   await removeWalletData(context, WALLET);
 
-  expect(await listCollectionIds(context)).toEqual(['devices']);
+  expect(await listWalletDataCollectionIds(context)).toEqual([]);
 });

@@ -12,6 +12,10 @@ import { runWalletTransaction } from '../sync/walletTransaction';
 export const MAX_REGULAR_WALLETS = 1000;
 const MAX_REGULAR_POSITIONS = 100_000;
 
+/** Wallets up to this size cannot exceed the position limit before they exceed the wallet limit. */
+export const POSITION_SHARE_PER_WALLET =
+  MAX_REGULAR_POSITIONS / MAX_REGULAR_WALLETS;
+
 const MAX_CONCURRENT_UPDATES = 20;
 
 async function setSchedule(

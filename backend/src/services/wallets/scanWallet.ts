@@ -1,13 +1,27 @@
 import { MINUTE_MS, networkIdSchema } from '@rangebell/core';
+import { sum } from 'es-toolkit';
 import { z } from 'zod';
 import type { BackendContext } from '../../context';
 import { walletKeySchema, type WalletKey } from '../../db/wallets';
 import { findWatchRecord } from '../../db/watchRecordQueries';
-import { MalformedWatchRecordError } from '../../db/watchRecords';
-import { applyWorkBudget } from '../budget/workBudget';
+import {
+  getNetworkWatch,
+  MalformedWatchRecordError,
+  type WatchRecord,
+} from '../../db/watchRecords';
+import { chargeStoredPositions, reserveFirstScan } from '../budget/scanBudget';
+import {
+  applyWorkBudget,
+  POSITION_SHARE_PER_WALLET,
+  setSchedules,
+} from '../budget/workBudget';
 import { logSession } from '../sync/logSession';
-import { createSyncSession } from '../sync/syncSession';
-import { flushSession, isLargeWallet, syncWallet } from '../sync/syncWallet';
+import {
+  catchFailure,
+  createSyncSession,
+  type SyncSession,
+} from '../sync/syncSession';
+import { flushSession, syncWallet } from '../sync/syncWallet';
 import { rebuildWatchRecord } from './rebuildWatchRecord';
 
 const SCAN_READ_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -30,7 +44,42 @@ async function findOrRebuildRecord({ db }: BackendContext, key: WalletKey) {
   }
 }
 
-/** Syncs a wallet's networks in parallel. Each result is stored as soon as it arrives. */
+/** Syncs the networks in parallel. Each result is stored as soon as it arrives. */
+async function syncNetworks(
+  session: SyncSession,
+  record: WatchRecord,
+  { networks, rewriteFigures }: ScanRequest,
+): Promise<void> {
+  const positionCounts = await Promise.all(
+    networks.map(async network => {
+      const synced = await syncWallet(session, record, network, {
+        rewriteFigures,
+      });
+      await flushSession(session, record.userId);
+      return getNetworkWatch(synced, network).entries.length;
+    }),
+  );
+  session.stats.positionCount = sum(positionCounts);
+}
+
+/** Past the day's scan budget, the wallet is throttled and its hourly check queues the scan again. */
+async function runFirstScan(
+  session: SyncSession,
+  record: WatchRecord,
+  request: ScanRequest,
+): Promise<void> {
+  const { context, stats } = session;
+  if (!(await reserveFirstScan(session, record.userId))) {
+    await setSchedules(context, [record], 'throttled');
+    return;
+  }
+  await syncNetworks(session, record, request);
+  await catchFailure(session, chargeStoredPositions(session, record.userId));
+  if (stats.positionCount > POSITION_SHARE_PER_WALLET) {
+    await applyWorkBudget(context, record.userId);
+  }
+}
+
 export async function scanWallet(
   context: BackendContext,
   request: ScanRequest,
@@ -43,19 +92,10 @@ export async function scanWallet(
     readTimeoutMs: SCAN_READ_TIMEOUT_MS,
     maxDurationMs: SCAN_READ_TIMEOUT_MS,
   });
-  const syncedRecords = await Promise.all(
-    request.networks.map(async network => {
-      const synced = await syncWallet(session, record, network, request);
-      await flushSession(session, record.userId);
-      return synced;
-    }),
-  );
-  if (!isLargeWallet(record) && syncedRecords.some(isLargeWallet)) {
-    await applyWorkBudget(context, record.userId);
+  if (Object.keys(record.networks).length === 0) {
+    await runFirstScan(session, record, request);
+  } else {
+    await syncNetworks(session, record, request);
   }
-  session.stats.positionCount = Math.max(
-    0,
-    ...syncedRecords.map(synced => synced.positionCount),
-  );
   logSession(session, 'scanWallet');
 }
