@@ -3,9 +3,9 @@ import { range } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { readShardCheckTimes, saveShardCheckTime } from '../../db/watchShards';
 import type { Shard } from '../shards/shards';
-import { catchFailure, type SyncSession } from '../sync/syncSession';
+import type { SyncSession } from '../sync/syncSession';
 import type { CheckedNetwork } from './checkRecords';
-import { recordNetworkCheck } from './recordNetworkCheck';
+import { recordNetworkChecks } from './recordNetworkChecks';
 
 /** Tolerates a shard that failed in the previous pass and is still running in this one. */
 const MAX_SHARD_LAG_MS = 2.5 * CHECK_PERIOD_MS;
@@ -35,21 +35,14 @@ export async function recordShardCheck(
   shard: Shard,
   checks: CheckedNetwork[],
 ): Promise<void> {
-  const { context } = session;
-  const { shardIndex, scheduledAt } = shard;
-  if (shardIndex > 0) {
+  const { db } = session.context;
+  if (shard.shardIndex === 0) {
+    await recordNetworkChecks(
+      session,
+      await selectCheckedByOtherShards(db, shard, checks),
+    );
+  } else {
     const networks = checks.map(check => check.network);
-    await saveShardCheckTime(context.db, shardIndex, networks, scheduledAt);
-    return;
+    await saveShardCheckTime(db, shard.shardIndex, networks, shard.scheduledAt);
   }
-  const complete = await selectCheckedByOtherShards(context.db, shard, checks);
-  await Promise.all(
-    complete.map(({ network, block }) =>
-      catchFailure(
-        session,
-        recordNetworkCheck(context, network, block),
-        network,
-      ),
-    ),
-  );
 }
