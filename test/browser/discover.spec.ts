@@ -3,6 +3,7 @@ import { STARTER_WALLET } from '../../dev/chains';
 import {
   completeOnboarding,
   db,
+  dragBy,
   expect,
   findSeriousViolations,
   openTab,
@@ -96,10 +97,14 @@ test.describe('the pool list', () => {
     await expectRows(page, [/^LINK\/USDC/]);
   });
 
-  test('stays visible offline', async ({ page }) => {
+  test('stays visible after a pull offline', async ({ page }) => {
     await setAirplaneMode(page, true);
 
-    await expect(page.getByText(/You're offline/).last()).toBeVisible();
+    await dragBy(page.getByTestId('pool-row').first(), { y: 160 });
+
+    await expect(
+      page.getByText("You're offline", { exact: true }),
+    ).toBeVisible();
     await expect(page.getByTestId('pool-row').first()).toBeVisible();
   });
 

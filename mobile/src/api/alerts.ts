@@ -1,13 +1,13 @@
 import { alertEventSchema, type AlertEvent } from '@rangebell/core';
 import {
   documentId,
-  getDocsFromServer,
   limit,
   orderBy,
   query,
   startAfter,
 } from 'firebase/firestore';
 import { callFunction } from './callFunction';
+import { fetchDocuments } from './fetchDocuments';
 import type { Session } from './firebase';
 import { listenToQuery, type Observer } from './listeners';
 import { getUserCollection } from './paths';
@@ -31,14 +31,14 @@ export function listenToLatestAlertEvents(
   return listenToQuery(queryNewestFirst(session), alertEventSchema, observer);
 }
 
-export async function fetchOlderAlertEvents(
+export function fetchOlderAlertEvents(
   session: Session,
   { sentAt, id }: AlertEvent,
 ): Promise<AlertEvent[]> {
-  const snapshot = await getDocsFromServer(
+  return fetchDocuments(
     query(queryNewestFirst(session), startAfter(new Date(sentAt), id)),
+    alertEventSchema,
   );
-  return snapshot.docs.map(event => alertEventSchema.parse(event.data()));
 }
 
 export function sendTestAlert(session: Session) {

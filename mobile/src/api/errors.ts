@@ -3,6 +3,7 @@ import {
   rateLimitDetailsSchema,
   SECOND_MS,
 } from '@rangebell/core';
+import { onlineManager } from '@tanstack/react-query';
 import { TimeoutError } from 'es-toolkit';
 import { FirebaseError } from 'firebase/app';
 import { z } from 'zod';
@@ -32,6 +33,12 @@ const rateLimitErrorSchema = z.object({
 
 /** An error whose message is shown to the user unchanged. */
 export class UserFacingError extends Error {}
+
+export function assertOnline(): void {
+  if (!onlineManager.isOnline()) {
+    throw new UserFacingError(OFFLINE_MESSAGE);
+  }
+}
 
 /** The wait that a rate-limited callable asks for. Null for any other error. */
 export function getRetryAfterMs(error: unknown): number | null {

@@ -3,11 +3,13 @@ import {
   getFolderItemId,
   type FolderItem,
 } from '@rangebell/core';
-import { deleteDoc, doc } from 'firebase/firestore';
+import { chunk } from 'es-toolkit';
+import { deleteDoc, doc, writeBatch } from 'firebase/firestore';
 import type { Session } from './firebase';
 import { listenToQuery, type Observer } from './listeners';
 import { getUserCollection } from './paths';
-import { writeInBatches } from './writeInBatches';
+
+const MAX_BATCH_SIZE = 400;
 
 type FolderItemRef = Pick<FolderItem, 'folderId' | 'positionId'>;
 
@@ -32,13 +34,18 @@ export function listenToFolderItems(
   );
 }
 
-export function saveFolderItems(
+export async function saveFolderItems(
   session: Session,
   items: FolderItem[],
 ): Promise<void> {
-  return writeInBatches(session, items, (batch, item) =>
-    batch.set(getFolderItemDocument(session, item), item),
-  );
+  const commits = chunk(items, MAX_BATCH_SIZE).map(batchItems => {
+    const batch = writeBatch(session.firestore);
+    batchItems.forEach(item =>
+      batch.set(getFolderItemDocument(session, item), item),
+    );
+    return batch.commit();
+  });
+  await Promise.all(commits);
 }
 
 export function deleteFolderItem(

@@ -1,14 +1,13 @@
 import { networkCheckSchema, type NetworkCheck } from '@rangebell/core';
-import { collection, getDocsFromServer } from 'firebase/firestore';
+import { collection } from 'firebase/firestore';
+import { fetchDocuments } from './fetchDocuments';
 import type { Session } from './firebase';
 
-export async function fetchNetworkChecks({
+export function fetchNetworkChecks({
   firestore,
 }: Session): Promise<NetworkCheck[]> {
-  const snapshot = await getDocsFromServer(
+  return fetchDocuments(
     collection(firestore, 'networkChecks'),
-  );
-  return snapshot.docs.map(document =>
-    networkCheckSchema.parse(document.data()),
+    networkCheckSchema,
   );
 }

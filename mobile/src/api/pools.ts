@@ -9,13 +9,13 @@ import { compact } from 'es-toolkit';
 import {
   collection,
   documentId,
-  getDocsFromServer,
   limit,
   orderBy,
   query,
   startAfter,
   where,
 } from 'firebase/firestore';
+import { fetchDocuments } from './fetchDocuments';
 import type { Session } from './firebase';
 
 export const POOL_PAGE_SIZE = 50;
@@ -42,7 +42,7 @@ function buildPoolQuery({ firestore }: Connection, filter: PoolFilter) {
 }
 
 /** Fetches the pools that follow previousPool, or the first page without it. */
-export async function fetchPoolPage(
+export function fetchPoolPage(
   connection: Connection,
   filter: PoolFilter,
   previousPool?: Pool,
@@ -54,6 +54,5 @@ export async function fetchPoolPage(
     );
     pageQuery = query(pageQuery, startAfter(...sortValues, previousPool.id));
   }
-  const snapshot = await getDocsFromServer(pageQuery);
-  return snapshot.docs.map(document => poolSchema.parse(document.data()));
+  return fetchDocuments(pageQuery, poolSchema);
 }

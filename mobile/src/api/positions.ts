@@ -2,12 +2,12 @@ import { positionSchema, type Position } from '@rangebell/core';
 import {
   doc,
   getDocFromServer,
-  getDocsFromServer,
   query,
   updateDoc,
   where,
   type QueryConstraint,
 } from 'firebase/firestore';
+import { fetchDocuments } from './fetchDocuments';
 import type { Session } from './firebase';
 import { listenToDocument, listenToQuery, type Observer } from './listeners';
 import { getUserCollection } from './paths';
@@ -42,14 +42,14 @@ export function listenToPosition(
   );
 }
 
-export async function fetchPositions(
+export function fetchPositions(
   session: Session,
   constraints: QueryConstraint[] = [],
 ): Promise<Position[]> {
-  const snapshot = await getDocsFromServer(
+  return fetchDocuments(
     query(getUserCollection(session, 'positions'), ...constraints),
+    positionSchema,
   );
-  return snapshot.docs.map(document => positionSchema.parse(document.data()));
 }
 
 export async function fetchPositionExists(

@@ -9,7 +9,7 @@ import {
   type TickRange,
 } from '@rangebell/core';
 import { StyleSheet, View } from 'react-native';
-import { useNow } from '../../hooks/positions/useNow';
+import { useNow } from '../../hooks/common/useNow';
 import { usePriceHistory } from '../../hooks/positions/usePriceHistory';
 import { sizes, spacing } from '../../theme';
 import AppText from '../common/AppText';

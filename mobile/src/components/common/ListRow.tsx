@@ -15,6 +15,7 @@ type Props = {
   trailing?: ReactNode;
   onPress?: () => void;
   disabled?: boolean;
+  accessibilityHint?: string;
 };
 
 export default function ListRow({
@@ -25,6 +26,7 @@ export default function ListRow({
   onPress,
   trailing = onPress && <Icon icon={ChevronRight} />,
   disabled,
+  accessibilityHint,
 }: Props) {
   const content = (
     <>
@@ -45,7 +47,12 @@ export default function ListRow({
     </>
   );
   return onPress ? (
-    <Touchable disabled={disabled} onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      accessibilityHint={accessibilityHint}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
       {content}
     </Touchable>
   ) : (

@@ -1,9 +1,7 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing } from '../../theme';
 import AppText from './AppText';
+import SheetContent from './SheetContent';
 import SheetModal from './SheetModal';
 
 type Props = {
@@ -22,31 +20,18 @@ export default function Sheet({
   children,
   ...modalProps
 }: Props) {
-  const insets = useSafeAreaInsets();
   return (
     <SheetModal {...modalProps}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-label={title}
-
-          style={[
-            styles.content,
-            { paddingBottom: insets.bottom + spacing.md },
-          ]}
-        >
+        <SheetContent label={title}>
           {header ?? (
             <AppText role="heading" variant="section">
               {title}
             </AppText>
           )}
           {children}
-        </View>
+        </SheetContent>
       </BottomSheetScrollView>
     </SheetModal>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

@@ -1,19 +1,14 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  useBottomSheetModal,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import {
-  createContext,
-  useLayoutEffect,
-  useRef,
-  type PropsWithChildren,
-} from 'react';
+import { useLayoutEffect, useRef, type PropsWithChildren } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../../device';
 import { colors, opacities, radius, sizes, spacing } from '../../theme';
+import { SheetContext } from './SheetContext';
 
 type Props = PropsWithChildren<{
   onClose: () => void;
@@ -30,8 +25,6 @@ const DISCARD_CONFIRMATION = {
   message: "What you entered hasn't been saved.",
   confirmLabel: 'Discard',
 };
-
-export const IsInSheetContext = createContext(false);
 
 /** A bottom sheet that opens when it mounts and closes when it unmounts. */
 export default function SheetModal({
@@ -51,11 +44,7 @@ export default function SheetModal({
     return () => modal?.dismiss();
   }, []);
 
-  async function handleDismiss() {
-    // onDismiss also fires after an unmount, when the parent may already show another sheet.
-    if (!modalRef.current) {
-      return;
-    }
+  async function requestClose() {
     if (
       !hasUnsavedChanges ||
       (await device.confirmAction(DISCARD_CONFIRMATION))
@@ -63,6 +52,13 @@ export default function SheetModal({
       onClose();
     } else {
       modalRef.current?.present();
+    }
+  }
+
+  // onDismiss also fires after an unmount, when the parent may already show another sheet.
+  function handleDismiss() {
+    if (modalRef.current) {
+      requestClose();
     }
   }
 
@@ -85,17 +81,16 @@ export default function SheetModal({
       backgroundComponent={Background}
       handleComponent={Handle}
     >
-      <IsInSheetContext value={true}>{children}</IsInSheetContext>
+      <SheetContext value={{ requestClose }}>{children}</SheetContext>
     </BottomSheetModal>
   );
 }
 
 function Container({ children }: PropsWithChildren) {
-  const { dismiss } = useBottomSheetModal();
   return (
     <View
       accessibilityViewIsModal
-      onAccessibilityEscape={() => dismiss()}
+
       style={[StyleSheet.absoluteFill, styles.container]}
     >
       {children}

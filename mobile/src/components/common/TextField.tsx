@@ -13,7 +13,7 @@ import {
 } from '../../theme';
 import ErrorText from './ErrorText';
 import Icon from './Icon';
-import { IsInSheetContext } from './SheetModal';
+import { SheetContext } from './SheetContext';
 
 type Props = Omit<TextInputProps, 'style'> & {
   /** Read by VoiceOver, and the default placeholder. */
@@ -37,7 +37,7 @@ export default function TextField({
   ...inputProps
 }: Props) {
   const [isFocused, setIsFocused] = useState(false);
-  const isInSheet = useContext(IsInSheetContext);
+  const isInSheet = useContext(SheetContext) !== null;
   // A sheet moves above the keyboard only for its own input component.
   const Input = isInSheet ? BottomSheetTextInput : TextInput;
 

@@ -1,7 +1,7 @@
 import { formatPercent, formatUsdRounded, type Pool } from '@rangebell/core';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import FigureTile from '../positions/FigureTile';
+import FigureTile from '../common/FigureTile';
 
 type Props = { pool: Pool };
 

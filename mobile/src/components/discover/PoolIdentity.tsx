@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, type TextVariant } from '../../theme';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
-import TokenPairAvatar from '../positions/TokenPairAvatar';
+import TokenPairAvatar from '../tokens/TokenPairAvatar';
 
 type Props = { pool: Pool; titleVariant?: TextVariant };
 

@@ -1,4 +1,5 @@
 import type { Pool, PoolFilter } from '@rangebell/core';
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,9 +10,10 @@ import { usePools } from '../../hooks/discover/usePools';
 import { colors, spacing } from '../../theme';
 import ConnectionBanner from '../common/ConnectionBanner';
 import Divider from '../common/Divider';
-import LoadingState from '../common/LoadingState';
+import NextPageFooter from '../common/NextPageFooter';
 import QueryFallback from '../common/QueryFallback';
 import RetryCard from '../common/RetryCard';
+import Toast from '../common/Toast';
 import NoPoolsState from './NoPoolsState';
 import PoolColumnHeadings from './PoolColumnHeadings';
 import PoolRow from './PoolRow';
@@ -31,10 +33,10 @@ export default function PoolList({
   const { RefreshControl } = useDevice();
   const contentPadding = useContentPadding();
   const listRef = useRef<FlashListRef<Pool>>(null);
-  const { pools, firstPage, laterPages, loadNextPage, refresh } =
-    usePools(filter);
+  const { pools, firstPage, laterPages, pull } = usePools(filter);
   const updatedAt = Math.max(0, ...pools.map(pool => pool.updatedAt));
 
+  useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToTop();
   }, [filter]);
@@ -55,18 +57,6 @@ export default function PoolList({
   ) : (
     <QueryFallback query={firstPage} subject="pools" />
   );
-  const footer = laterPages.isFetching ? (
-    <LoadingState label="Loading more pools" />
-  ) : (
-    laterPages.error && (
-      <RetryCard
-        title="Couldn't load more pools"
-        message={getErrorMessage(laterPages.error)}
-        onRetry={loadNextPage}
-      />
-    )
-  );
-
   return (
     <>
       <View style={styles.toolbar}>
@@ -88,12 +78,18 @@ export default function PoolList({
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
-        ListFooterComponent={footer}
-        onEndReached={loadNextPage}
+        ListFooterComponent={
+          <NextPageFooter
+            query={laterPages.query}
+            subject="more pools"
+            onRetry={laterPages.loadNextPage}
+          />
+        }
+        onEndReached={laterPages.loadNextPage}
         refreshControl={
           <RefreshControl
-            refreshing={refresh.isPending}
-            onRefresh={() => refresh.mutate()}
+            refreshing={pull.isRefreshing}
+            onRefresh={pull.refresh}
             tintColor={colors.accent}
           />
         }
@@ -104,6 +100,7 @@ export default function PoolList({
         indicatorStyle="white"
         contentContainerStyle={contentPadding}
       />
+      {pull.notice !== undefined && <Toast message={pull.notice} />}
     </>
   );
 }

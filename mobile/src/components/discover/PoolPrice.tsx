@@ -4,34 +4,28 @@ import {
   getTokenPair,
   type Pool,
 } from '@rangebell/core';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import { StyleSheet, View } from 'react-native';
 import { usePriceFlip } from '../../hooks/positions/usePriceFlip';
 import PriceChart from '../chart/PriceChart';
-import AppText from '../common/AppText';
-import IconButton from '../common/IconButton';
+import PriceHeadline from '../chart/PriceHeadline';
 
 type Props = { pool: Pool };
+
+function getQuote(pool: Pool, isFlipped: boolean) {
+  return {
+    price: formatPoolPrice(pool, isFlipped),
+    unit: formatPriceUnit(getTokenPair(pool, isFlipped)),
+  };
+}
 
 export default function PoolPrice({ pool }: Props) {
   const { isFlipped, flipPrice } = usePriceFlip(pool);
   return (
     <>
-      <View style={styles.header}>
-        <View accessible style={styles.price}>
-          <AppText variant="caption" color="textSecondary">
-            {formatPriceUnit(getTokenPair(pool, isFlipped))}
-          </AppText>
-          <AppText variant="headline">
-            {formatPoolPrice(pool, isFlipped)}
-          </AppText>
-        </View>
-        <IconButton
-          icon={ArrowLeftRight}
-          label="Flip price"
-          onPress={flipPrice}
-        />
-      </View>
+      <PriceHeadline
+        quote={getQuote(pool, isFlipped)}
+        inverseQuote={getQuote(pool, !isFlipped)}
+        onFlip={flipPrice}
+      />
       <PriceChart
         pool={pool}
         poolId={pool.id}
@@ -41,8 +35,3 @@ export default function PoolPrice({ pool }: Props) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center' },
-  price: { flex: 1 },
-});

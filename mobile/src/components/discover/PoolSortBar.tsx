@@ -1,6 +1,6 @@
 import { formatTime, type PoolSortField } from '@rangebell/core';
 import { StyleSheet, View } from 'react-native';
-import { useNow } from '../../hooks/positions/useNow';
+import { useNow } from '../../hooks/common/useNow';
 import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
 import AppText from '../common/AppText';
 import TextTabs from '../common/TextTabs';

@@ -6,7 +6,7 @@ import { colors, sizes, spacing } from '../../theme';
 import Icon from '../common/Icon';
 import SwipeableRow from '../common/SwipeableRow';
 import Touchable from '../common/Touchable';
-import PositionSummary from './PositionSummary';
+import PositionSummary from '../positions/PositionSummary';
 
 type Props = {
   position: Position;

@@ -6,8 +6,8 @@ import {
 } from '@rangebell/core';
 import { compact } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
+import { useAmountMask } from '../../hooks/common/useAmountMask';
 import { useFolderSummary } from '../../hooks/folders/useFolderSummary';
-import { useAmountMask } from '../../hooks/positions/useAmountMask';
 import IconButton from '../common/IconButton';
 import ScreenHeader from '../common/ScreenHeader';
 import { FOLDER_KIND_DETAILS } from './folderKinds';

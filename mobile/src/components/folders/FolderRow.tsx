@@ -7,8 +7,8 @@ import {
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pin from 'lucide-react-native/icons/pin';
 import { StyleSheet, View } from 'react-native';
+import { useAmountMask } from '../../hooks/common/useAmountMask';
 import { useFolderSummary } from '../../hooks/folders/useFolderSummary';
-import { useAmountMask } from '../../hooks/positions/useAmountMask';
 import { MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';

@@ -2,21 +2,20 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { formatCount, type Folder, type Position } from '@rangebell/core';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
 import { useAddablePositions } from '../../hooks/folders/useAddablePositions';
 import { useAddToFolder } from '../../hooks/folders/useAddToFolder';
-import { spacing } from '../../theme';
 import Button from '../common/Button';
 import Divider from '../common/Divider';
 import EmptyState from '../common/EmptyState';
 import ErrorText from '../common/ErrorText';
 import SearchField from '../common/SearchField';
 import SectionHeader from '../common/SectionHeader';
+import SheetContent from '../common/SheetContent';
 import TextButton from '../common/TextButton';
+import PositionSummary from '../positions/PositionSummary';
 import CheckboxRow from './CheckboxRow';
-import PositionSummary from './PositionSummary';
 
 type Props = {
   folder: Folder;
@@ -31,7 +30,6 @@ export default function PositionPicker({
   onToggle,
   onClose,
 }: Props) {
-  const insets = useSafeAreaInsets();
   const [searchQuery, setSearchQuery] = useState('');
   const positions = useAddablePositions(folder, searchQuery);
   const addition = useAddToFolder();
@@ -44,12 +42,7 @@ export default function PositionPicker({
   }
 
   return (
-    <View
-      role="dialog"
-      aria-label="Add positions"
-
-      style={[styles.picker, { paddingBottom: insets.bottom + spacing.md }]}
-    >
+    <SheetContent label="Add positions" style={styles.picker}>
       <SectionHeader title={`Add to ${folder.name}`}>
         <TextButton title="Cancel" onPress={onClose} />
       </SectionHeader>
@@ -97,10 +90,8 @@ export default function PositionPicker({
         isLoading={addition.isPending}
         onPress={addSelection}
       />
-    </View>
+    </SheetContent>
   );
 }
 
-const styles = StyleSheet.create({
-  picker: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
-});
+const styles = StyleSheet.create({ picker: { flex: 1 } });

@@ -5,7 +5,7 @@ import {
   type Position,
 } from '@rangebell/core';
 import { StyleSheet } from 'react-native';
-import { useAmountMask } from '../../hooks/positions/useAmountMask';
+import { useAmountMask } from '../../hooks/common/useAmountMask';
 import { spacing } from '../../theme';
 import Card from '../common/Card';
 import BalanceRow from './BalanceRow';

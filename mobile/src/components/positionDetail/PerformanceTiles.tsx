@@ -5,11 +5,11 @@ import {
   type Position,
 } from '@rangebell/core';
 import { StyleSheet, View } from 'react-native';
-import { useAmountMask } from '../../hooks/positions/useAmountMask';
-import { useNow } from '../../hooks/positions/useNow';
+import { useAmountMask } from '../../hooks/common/useAmountMask';
+import { useNow } from '../../hooks/common/useNow';
 import { spacing, type ColorName } from '../../theme';
 import AppText from '../common/AppText';
-import FigureTile from '../positions/FigureTile';
+import FigureTile from '../common/FigureTile';
 
 type Props = { position: Position };
 

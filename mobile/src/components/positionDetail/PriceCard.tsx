@@ -5,15 +5,14 @@ import {
   hasStaleFigures,
   type Position,
 } from '@rangebell/core';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { StyleSheet, View } from 'react-native';
-import { useNow } from '../../hooks/positions/useNow';
+import { useNow } from '../../hooks/common/useNow';
 import { usePriceFlip } from '../../hooks/positions/usePriceFlip';
-import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import PriceChart from '../chart/PriceChart';
+import PriceHeadline from '../chart/PriceHeadline';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
-import IconButton from '../common/IconButton';
 import RangeBar from '../positions/RangeBar';
 import RangeStatusText from './RangeStatusText';
 
@@ -31,34 +30,12 @@ export default function PriceCard({ position }: Props) {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <View style={styles.prices}>
-          <AppText variant="caption" color="textSecondary">
-            {view.unit}
-          </AppText>
-          <AppText
-            variant="headline"
-            color={
-              isStale || !position.priceReliable
-                ? 'textSecondary'
-                : 'textPrimary'
-            }
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          >
-            {view.price}
-          </AppText>
-          <AppText variant="micro" color="textSecondary">
-            {inverseView.price} {inverseView.unit}
-          </AppText>
-        </View>
-        <IconButton
-          icon={ArrowLeftRight}
-          label="Flip price"
-          onPress={flipPrice}
-        />
-      </View>
+      <PriceHeadline
+        quote={view}
+        inverseQuote={inverseView}
+        isDimmed={isStale || !position.priceReliable}
+        onFlip={flipPrice}
+      />
       <View style={styles.range}>
         <RangeStatusText position={position} view={view} now={now} />
         {isStale && (
@@ -96,12 +73,6 @@ export default function PriceCard({ position }: Props) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, borderColor: colors.accentBorder },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginRight: -spacing.xs,
-  },
-  prices: { flex: 1 },
   range: { gap: spacing.xs },
   bounds: {
     flexDirection: 'row',

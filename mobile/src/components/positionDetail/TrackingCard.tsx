@@ -1,16 +1,23 @@
 import type { Position } from '@rangebell/core';
+import { useWallets } from '../../hooks/wallets/useWallets';
+import AddressRow from '../common/AddressRow';
 import ListCard from '../common/ListCard';
 import AlertSwitchRow from './AlertSwitchRow';
 import FolderChipsRow from './FolderChipsRow';
-import OwnerWalletRow from './OwnerWalletRow';
 
 type Props = { position: Position };
 
 export default function TrackingCard({ position }: Props) {
+  const wallet = useWallets().data?.find(({ id }) => id === position.walletId);
+
   return (
     <ListCard>
       <AlertSwitchRow position={position} />
-      <OwnerWalletRow address={position.walletId} />
+      <AddressRow
+        title="Wallet"
+        subtitle={wallet?.label ?? undefined}
+        address={position.walletId}
+      />
       <FolderChipsRow position={position} />
     </ListCard>
   );

@@ -12,19 +12,19 @@ import { useDevice } from '../../device';
 import { useContentPadding } from '../../hooks/common/useContentPadding';
 import { useFolderPositions } from '../../hooks/positions/useFolderPositions';
 import { usePositionGroups } from '../../hooks/positions/usePositionGroups';
-import { usePullToRefresh } from '../../hooks/positions/usePullToRefresh';
+import { usePositionRefresh } from '../../hooks/positions/usePositionRefresh';
 import { useWalletNames } from '../../hooks/positions/useWalletNames';
 import { useWallets } from '../../hooks/wallets/useWallets';
 import { usePreference } from '../../store/preferences';
 import { colors } from '../../theme';
 import Divider from '../common/Divider';
+import Toast from '../common/Toast';
 import ArchiveFooter from './ArchiveFooter';
 import { buildListItems, type ListItem } from './buildListItems';
 import GroupHeader from './GroupHeader';
 import PositionListEmpty from './PositionListEmpty';
 import PositionListHeader from './PositionListHeader';
 import PositionRow from './PositionRow';
-import RefreshNotice from './RefreshNotice';
 
 type Props = {
   /** Null is "All". */
@@ -43,7 +43,7 @@ function PositionList({ folder, searchQuery, isSearching }: Props) {
   const navigation = useNavigation();
   const { RefreshControl } = useDevice();
   const contentPadding = useContentPadding();
-  const { isRefreshing, refresh, notice } = usePullToRefresh();
+  const { isRefreshing, refresh, notice } = usePositionRefresh();
   const [sort] = usePreference('positionSort');
   const { data: wallets = [] } = useWallets();
   const walletNames = useWalletNames();
@@ -144,7 +144,7 @@ function PositionList({ folder, searchQuery, isSearching }: Props) {
         keyboardShouldPersistTaps="handled"
         indicatorStyle="white"
       />
-      {notice !== undefined && <RefreshNotice message={notice} />}
+      {notice !== undefined && <Toast message={notice} />}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import Radar from 'lucide-react-native/icons/radar';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useWallets } from '../../hooks/wallets/useWallets';
+import { isScanning } from '../../utils/walletScans';
 import EmptyState from '../common/EmptyState';
 import QueryFallback from '../common/QueryFallback';
 
@@ -25,13 +26,13 @@ export default function PositionListEmpty({
 }: Props) {
   const navigation = useNavigation();
   const walletsQuery = useWallets();
-  const scanStates = walletsQuery.data?.map(wallet => wallet.scanState);
+  const wallets = walletsQuery.data;
   const openWallets = () => navigation.navigate('Tabs', { screen: 'Wallets' });
 
-  if (!scanStates) {
+  if (!wallets) {
     return <QueryFallback query={walletsQuery} subject="positions" />;
   }
-  if (scanStates.length === 0) {
+  if (wallets.length === 0) {
     return (
       <EmptyState
         icon={Wallet}
@@ -71,7 +72,7 @@ export default function PositionListEmpty({
       />
     );
   }
-  if (scanStates.includes('pending') || scanStates.includes('scanning')) {
+  if (wallets.some(isScanning)) {
     return (
       <EmptyState
         icon={Radar}
@@ -80,7 +81,7 @@ export default function PositionListEmpty({
       />
     );
   }
-  if (scanStates.includes('failed')) {
+  if (wallets.some(wallet => wallet.scanState === 'failed')) {
     return (
       <EmptyState
         icon={Radar}

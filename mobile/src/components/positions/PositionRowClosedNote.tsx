@@ -4,7 +4,7 @@ import {
   getTokenBalances,
   type Position,
 } from '@rangebell/core';
-import { useAmountMask } from '../../hooks/positions/useAmountMask';
+import { useAmountMask } from '../../hooks/common/useAmountMask';
 import AppText from '../common/AppText';
 
 type Props = { position: Position };

@@ -9,14 +9,14 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAmountMask } from '../../hooks/positions/useAmountMask';
+import { useAmountMask } from '../../hooks/common/useAmountMask';
 import { usePreference } from '../../store/preferences';
 import { colors, MAX_COMPACT_FONT_SCALE, sizes, spacing } from '../../theme';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
+import FigureTile from '../common/FigureTile';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
-import FigureTile from './FigureTile';
 
 type Props = { title: string; positions: Position[] };
 

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
 import { useRetryScan } from '../../hooks/wallets/useRetryScan';
 import { spacing } from '../../theme';
+import { describeScanFailures } from '../../utils/walletScans';
 import Chip from '../common/Chip';
 import ErrorText from '../common/ErrorText';
-import { describeScanFailures } from './describeScan';
 import IconNote from './IconNote';
 
 type Props = { wallet: Wallet };

@@ -9,12 +9,11 @@ import {
 } from '@rangebell/core';
 import WalletIcon from 'lucide-react-native/icons/wallet';
 import { StyleSheet, View } from 'react-native';
-import { useAmountMask } from '../../hooks/positions/useAmountMask';
+import { useAmountMask } from '../../hooks/common/useAmountMask';
 import { spacing } from '../../theme';
-import { countStoredPositions } from '../../utils/countStoredPositions';
+import { countStoredPositions, isScanning } from '../../utils/walletScans';
 import AppText from '../common/AppText';
 import IconCircle from '../common/IconCircle';
-import { isScanning } from './describeScan';
 
 type Props = { wallet: Wallet; totals: PositionTotals | undefined };
 

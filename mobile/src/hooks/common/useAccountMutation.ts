@@ -1,10 +1,6 @@
-import {
-  onlineManager,
-  useMutation,
-  type UseMutationOptions,
-} from '@tanstack/react-query';
+import { useMutation, type UseMutationOptions } from '@tanstack/react-query';
 import { withTimeout } from 'es-toolkit';
-import { OFFLINE_MESSAGE, UserFacingError } from '../../api/errors';
+import { assertOnline } from '../../api/errors';
 import type { Session } from '../../api/firebase';
 import { useAccount } from '../../store/useAccount';
 
@@ -33,9 +29,7 @@ export function useAccountMutation<Data, Variables = void>({
     ...options,
     networkMode: 'always',
     mutationFn: async (variables: Variables) => {
-      if (!onlineManager.isOnline()) {
-        throw new UserFacingError(OFFLINE_MESSAGE);
-      }
+      assertOnline();
       return withTimeout(
         async () => mutationFn(await getSession(), variables),
         timeoutMs,

@@ -4,7 +4,7 @@ import {
   type PoolFilter,
 } from '@rangebell/core';
 import { useMemo, useState } from 'react';
-import { useDebouncedValue } from './useDebouncedValue';
+import { useDebouncedValue } from '../common/useDebouncedValue';
 
 const SEARCH_DELAY_MS = 250;
 

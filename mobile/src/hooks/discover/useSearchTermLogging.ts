@@ -2,7 +2,7 @@ import { toLoggableSearchTerm } from '@rangebell/core';
 import { useEffect } from 'react';
 import { callFunction } from '../../api/callFunction';
 import { useAccountMutation } from '../common/useAccountMutation';
-import { useDebouncedValue } from './useDebouncedValue';
+import { useDebouncedValue } from '../common/useDebouncedValue';
 
 const LOGGING_DELAY_MS = 1500;
 

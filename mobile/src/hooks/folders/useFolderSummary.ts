@@ -6,7 +6,7 @@ import {
 } from '@rangebell/core';
 import { sumBy } from 'es-toolkit';
 import { useMemo } from 'react';
-import { countStoredPositions } from '../../utils/countStoredPositions';
+import { countStoredPositions } from '../../utils/walletScans';
 import { useActivePositions } from '../positions/useActivePositions';
 import { useWallets } from '../wallets/useWallets';
 import { useFolderItems } from './useFolderItems';

@@ -11,7 +11,7 @@ import {
   fetchArchivePage,
 } from '../../api/archivedPositions';
 import { useAccount } from '../../store/useAccount';
-import { countStoredPositions } from '../../utils/countStoredPositions';
+import { countStoredPositions } from '../../utils/walletScans';
 import { useFolderItems } from '../folders/useFolderItems';
 import { useWallets } from '../wallets/useWallets';
 import { getArchiveFilter } from './getArchiveFilter';

@@ -1,7 +1,7 @@
 import { buildPositionsCsv, sortPositions } from '@rangebell/core';
-import { onlineManager, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import dayjs from 'dayjs';
-import { OFFLINE_MESSAGE, UserFacingError } from '../../api/errors';
+import { assertOnline, UserFacingError } from '../../api/errors';
 import { fetchPositions } from '../../api/positions';
 import { useDevice } from '../../device';
 import { useAccount } from '../../store/useAccount';
@@ -16,9 +16,7 @@ export function useExportPositions() {
   return useMutation({
     networkMode: 'always',
     async mutationFn() {
-      if (!onlineManager.isOnline()) {
-        throw new UserFacingError(OFFLINE_MESSAGE);
-      }
+      assertOnline();
       const positions = await fetchPositions(await getSession());
       if (positions.length === 0) {
         throw new UserFacingError('There are no positions to export yet.');

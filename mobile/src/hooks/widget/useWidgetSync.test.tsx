@@ -1,6 +1,6 @@
-import type { Position } from '@rangebell/core';
+import { MINUTE_MS, type Position } from '@rangebell/core';
 import { act } from '@testing-library/react-native';
-import { buildFolder, buildPosition } from '../../../../test/fixtures';
+import { buildFolder, buildPosition, NOW } from '../../../../test/fixtures';
 import { renderWithApp } from '../../../../test/mobile/renderWithApp';
 import { ACTIVE_POSITIONS_QUERY_KEY } from '../positions/useActivePositions';
 import { useWidgetSync } from './useWidgetSync';
@@ -87,6 +87,25 @@ it('does not save a change that no widget shows', async () => {
   await passDebounce();
 
   expect(saveState).toHaveBeenCalledTimes(1);
+});
+
+it('does not save a check time that advanced by one minute', async () => {
+  const { saveState, updatePosition } = await renderWidgetSync();
+
+  await updatePosition({ updatedAt: NOW + MINUTE_MS });
+  await passDebounce();
+
+  expect(saveState).toHaveBeenCalledTimes(1);
+});
+
+it('saves a check time that advanced by five minutes', async () => {
+  const { saveState, updatePosition } = await renderWidgetSync();
+  const updatedAt = NOW + 5 * MINUTE_MS;
+
+  await updatePosition({ updatedAt });
+  await passDebounce();
+
+  expect(saveState.mock.lastCall[0].snapshots[0].checkedAt).toBe(updatedAt);
 });
 
 it('does not save cached positions while newer ones are loading', async () => {

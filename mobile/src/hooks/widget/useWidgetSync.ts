@@ -1,9 +1,10 @@
 import {
   ALL_FOLDER_ID,
   buildWidgetSnapshot,
+  MINUTE_MS,
   type WidgetState,
 } from '@rangebell/core';
-import { isEqual } from 'es-toolkit';
+import { isEqualWith } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 import { useDevice } from '../../device';
 import { useFolders } from '../folders/useFolders';
@@ -13,7 +14,21 @@ import { useWidgetToken } from './useWidgetToken';
 
 const DEBOUNCE_MS = 500;
 
-/** Saves every folder's snapshot for the widgets. Each save reloads them, so equal states are skipped. */
+/** Every refresh advances the check time, and every save costs one fetch per widget. */
+const CHECK_TIME_TOLERANCE_MS = 5 * MINUTE_MS;
+
+function isEquivalentState(
+  state: WidgetState,
+  savedState: WidgetState | null,
+): boolean {
+  return isEqualWith(state, savedState, (value, savedValue, key) =>
+    key === 'checkedAt' || key === 'staleAt'
+      ? Math.abs((value ?? 0) - (savedValue ?? 0)) < CHECK_TIME_TOLERANCE_MS
+      : undefined,
+  );
+}
+
+/** Saves every folder's snapshot for the widgets. Each save reloads them. */
 export function useWidgetSync(): void {
   const { widgetBridge } = useDevice();
   const source = useWidgetSource();
@@ -31,7 +46,7 @@ export function useWidgetSync(): void {
         buildWidgetSnapshot(folder, source),
       );
       const state = { token, defaultFolderId, snapshots };
-      if (!isEqual(state, savedState.current)) {
+      if (!isEquivalentState(state, savedState.current)) {
         widgetBridge.saveState(state);
         savedState.current = state;
       }

@@ -1,14 +1,12 @@
 import { ALERT_EVENT_RETENTION_DAYS } from '@rangebell/core';
 import { FlashList } from '@shopify/flash-list';
 import Bell from 'lucide-react-native/icons/bell';
-import { getErrorMessage } from '../../api/errors';
 import AlertEventRow from '../../components/alerts/AlertEventRow';
 import ConnectionBanner from '../../components/common/ConnectionBanner';
 import Divider from '../../components/common/Divider';
 import EmptyState from '../../components/common/EmptyState';
-import LoadingState from '../../components/common/LoadingState';
+import NextPageFooter from '../../components/common/NextPageFooter';
 import QueryFallback from '../../components/common/QueryFallback';
-import RetryCard from '../../components/common/RetryCard';
 import ScreenFrame from '../../components/common/ScreenFrame';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import { useAlertHistory } from '../../hooks/alerts/useAlertHistory';
@@ -18,7 +16,7 @@ import type { RootStackScreenProps } from '../../navigation/types';
 type Props = RootStackScreenProps<'AlertHistory'>;
 
 export default function AlertHistoryScreen({ navigation }: Props) {
-  const { events, latestPage, olderPages, loadOlderEvents } = useAlertHistory();
+  const { events, latestPage, olderPages } = useAlertHistory();
   const contentPadding = useContentPadding();
 
   function openPosition(positionId: string) {
@@ -34,15 +32,6 @@ export default function AlertHistoryScreen({ navigation }: Props) {
   ) : (
     <QueryFallback query={latestPage} subject="alerts" />
   );
-  const footer = olderPages.isFetching ? (
-    <LoadingState label="Loading older alerts" />
-  ) : olderPages.isError ? (
-    <RetryCard
-      title="Couldn't load older alerts"
-      message={getErrorMessage(olderPages.error)}
-      onRetry={loadOlderEvents}
-    />
-  ) : null;
 
   return (
     <ScreenFrame>
@@ -62,8 +51,14 @@ export default function AlertHistoryScreen({ navigation }: Props) {
           <ConnectionBanner updatedAt={latestPage.dataUpdatedAt} />
         }
         ListEmptyComponent={emptyState}
-        ListFooterComponent={footer}
-        onEndReached={loadOlderEvents}
+        ListFooterComponent={
+          <NextPageFooter
+            query={olderPages.query}
+            subject="older alerts"
+            onRetry={olderPages.loadNextPage}
+          />
+        }
+        onEndReached={olderPages.loadNextPage}
         // The default would insert new alerts above the visible area.
         maintainVisibleContentPosition={{ disabled: true }}
         indicatorStyle="white"

@@ -1,4 +1,9 @@
-import { DEFAULT_POOL_FILTER, filterPools, type Pool } from '@rangebell/core';
+import {
+  DEFAULT_POOL_FILTER,
+  filterPools,
+  toChecksumAddress,
+  type Pool,
+} from '@rangebell/core';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { Linking } from 'react-native';
@@ -177,7 +182,9 @@ describe('the pool detail sheet', () => {
 
     await pressButton(/0x8335…2913/);
 
-    expect(device.clipboard.setText).toHaveBeenCalledWith(BASE_USDC);
+    expect(device.clipboard.setText).toHaveBeenCalledWith(
+      toChecksumAddress(BASE_USDC),
+    );
   });
 
   it('opens the pool on the explorer', async () => {

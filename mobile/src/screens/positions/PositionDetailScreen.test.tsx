@@ -139,7 +139,7 @@ test('the alert switch says when the master switch overrides it', async () => {
 
 test('the wallet row copies the checksummed address', async () => {
   const { device } = await renderScreen();
-  await pressButton(/Copy address/);
+  await pressButton(/Wallet/);
   expect(device.clipboard.setText).toHaveBeenCalledWith(
     '0x00000000000000000000000000000000000000AB',
   );

@@ -9,8 +9,8 @@ import BalancesCard from '../../components/positionDetail/BalancesCard';
 import PositionActions from '../../components/positionDetail/PositionActions';
 import PositionHeader from '../../components/positionDetail/PositionHeader';
 import PriceCard from '../../components/positionDetail/PriceCard';
-import TokenWarning from '../../components/positionDetail/TokenWarning';
 import TrackingCard from '../../components/positionDetail/TrackingCard';
+import TokenWarning from '../../components/tokens/TokenWarning';
 import { usePosition } from '../../hooks/positions/usePosition';
 import type { RootStackScreenProps } from '../../navigation/types';
 

@@ -12,7 +12,7 @@ import {
 } from '../../../../test/fixtures';
 import { pressButton } from '../../../../test/mobile/interactions';
 import { renderWithApp } from '../../../../test/mobile/renderWithApp';
-import * as TokenPairAvatarModule from '../../components/positions/TokenPairAvatar';
+import * as TokenPairAvatarModule from '../../components/tokens/TokenPairAvatar';
 import { ACTIVE_POSITIONS_QUERY_KEY } from '../../hooks/positions/useActivePositions';
 import PositionsScreen from './PositionsScreen';
 

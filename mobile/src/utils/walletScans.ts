@@ -13,6 +13,11 @@ export function isScanning({ scanState }: Wallet): boolean {
   return scanState === 'pending' || scanState === 'scanning';
 }
 
+/** Includes archived positions, which the app does not listen to. */
+export function countStoredPositions({ networkScans }: Wallet): number {
+  return sumBy(Object.values(networkScans), scan => scan.positionCount);
+}
+
 function listNetworks(
   { networkScans }: Wallet,
   state: NetworkScan['state'],

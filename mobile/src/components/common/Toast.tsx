@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { colors, radius, spacing } from '../../theme';
-import AppText from '../common/AppText';
+import AppText from './AppText';
 
 type Props = { message: string };
 
-/** A toast above the tab bar. */
-export default function RefreshNotice({ message }: Props) {
+/** Floats above the bottom edge of its parent. */
+export default function Toast({ message }: Props) {
   useAnnouncement(message);
   return (
     <View role="status" style={styles.notice}>

@@ -6,7 +6,7 @@ import { Text } from 'react-native';
 import { buildWallet } from '../../../../test/fixtures';
 import { renderWithApp } from '../../../../test/mobile/renderWithApp';
 import { callFunction } from '../../api/callFunction';
-import { usePullToRefresh } from './usePullToRefresh';
+import { usePositionRefresh } from './usePositionRefresh';
 
 jest.mock('../../api/callFunction');
 
@@ -14,7 +14,7 @@ const callRefresh = jest.mocked(callFunction);
 const RESPONSE = { failedNetworks: [] };
 
 function PullTarget() {
-  const { refresh, isRefreshing, notice = 'Idle' } = usePullToRefresh();
+  const { refresh, isRefreshing, notice = 'Idle' } = usePositionRefresh();
   return (
     <Text role="button" onPress={refresh}>
       {isRefreshing ? 'Refreshing' : notice}

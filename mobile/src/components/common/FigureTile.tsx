@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing, type ColorName } from '../../theme';
-import AppText from '../common/AppText';
+import AppText from './AppText';
 
 type Props = {
   label: string;
