@@ -16,7 +16,7 @@ import {
 } from './watchRecords';
 
 export type WatchSummary = WalletKey &
-  Pick<WatchRecord, 'schedule' | 'positionCount'>;
+  Pick<WatchRecord, 'schedule' | 'positionCount' | 'nearEdgePercent'>;
 
 /** Decoded on demand, so that a large or malformed record does not affect the others. */
 export type LazyWatchRecord = WatchSummary & {
@@ -42,6 +42,7 @@ function toWatchSummary(snapshot: QueryDocumentSnapshot): WatchSummary {
     }),
     schedule: snapshot.get('schedule'),
     positionCount: snapshot.get('positionCount'),
+    nearEdgePercent: snapshot.get('nearEdgePercent'),
   };
 }
 
@@ -117,7 +118,7 @@ export async function listWatchSummaries(
 ): Promise<WatchSummary[]> {
   const snapshot = await getWatchRecordsCollection(db, userId)
     .orderBy('walletCreateTime')
-    .select('address', 'schedule', 'positionCount')
+    .select('schedule', 'positionCount', 'nearEdgePercent')
     .get();
   return snapshot.docs.map(toWatchSummary);
 }

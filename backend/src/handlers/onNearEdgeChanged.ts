@@ -1,6 +1,6 @@
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 import type { GetContext } from '../context';
-import { copyNearEdgePercent } from '../services/wallets/copyNearEdgePercent';
+import { applyNearEdgeChange } from '../services/wallets/copyNearEdgePercent';
 import { TRIGGER_OPTIONS } from './triggerOptions';
 
 export function defineOnNearEdgeChanged(getContext: GetContext) {
@@ -11,7 +11,7 @@ export function defineOnNearEdgeChanged(getContext: GetContext) {
         data?.before.get('nearEdgePercent') !==
         data?.after.get('nearEdgePercent')
       ) {
-        await copyNearEdgePercent(getContext(), params.userId);
+        await applyNearEdgeChange(getContext(), params.userId);
       }
     },
   );

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { GetContext } from '../context';
 import { listUserIds } from '../db/users';
-import { reviewAccounts } from '../services/budget/idleAccounts';
+import { reviewAccount } from '../services/wallets/reviewAccount';
 import { defineTask, type Task } from '../taskQueue';
 
 const USERS_PER_PAGE = 100;
@@ -17,7 +17,7 @@ export const reviewAccountPageTask: Task<{ afterUserId: string | null }> = {
   },
   async run(context, { afterUserId }) {
     const userIds = await listUserIds(context.db, afterUserId, USERS_PER_PAGE);
-    await reviewAccounts(context, userIds);
+    await Promise.all(userIds.map(userId => reviewAccount(context, userId)));
     const lastUserId = userIds.at(-1);
     if (lastUserId) {
       await context.taskQueue.enqueue(reviewAccountPageTask, {

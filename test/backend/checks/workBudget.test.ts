@@ -1,13 +1,19 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@rangebell/core';
 import { range } from 'es-toolkit';
 import { getRateLimitRef } from '../../../backend/src/db/rateLimits';
+import { getUserRef } from '../../../backend/src/db/users';
 import { getWalletRef } from '../../../backend/src/db/wallets';
 import { getWatchRecordRef } from '../../../backend/src/db/watchRecords';
 import {
   BASE_SCAN_COST,
   DAILY_SCAN_BUDGET,
 } from '../../../backend/src/services/budget/scanBudget';
+import {
+  applyNearEdgeChange,
+  NEAR_EDGE_CHANGE_LIMIT,
+} from '../../../backend/src/services/wallets/copyNearEdgePercent';
 import { refreshWallets } from '../../../backend/src/services/wallets/refreshWallets';
+import { reviewAccount } from '../../../backend/src/services/wallets/reviewAccount';
 import { trackWallet } from '../../../backend/src/services/wallets/trackWallet';
 import {
   applyWorkBudget,
@@ -19,6 +25,7 @@ import {
   addWallet,
   findWallet,
   listPositions,
+  listWatchRecords,
   OUT_OF_RANGE_TICK,
   replaceEntries,
   runCheckPositions,
@@ -168,4 +175,36 @@ test('refreshes rewrite the figures of 2,400 positions at most every 4 minutes',
     { rewriteFigures: false },
     { rewriteFigures: true },
   ]);
+});
+
+describe('a change of nearEdgePercent', () => {
+  async function changeAfterEarlierChanges(callCount: number): Promise<void> {
+    await addWallet(context);
+    await getRateLimitRef(context.db, USER_ID, 'changeNearEdge').set({
+      callCount,
+      expiresAt: NOW + DAY_MS,
+    });
+    await getUserRef(context.db, USER_ID).update({ nearEdgePercent: 10 });
+    await applyNearEdgeChange(context, USER_ID);
+  }
+
+  test('reaches the watch records at once within the daily limit', async () => {
+    await changeAfterEarlierChanges(NEAR_EDGE_CHANGE_LIMIT.maxCalls - 1);
+
+    expect(await listWatchRecords(context)).toMatchObject([
+      { nearEdgePercent: 10 },
+    ]);
+  });
+
+  test('waits for the account review past the daily limit', async () => {
+    await changeAfterEarlierChanges(NEAR_EDGE_CHANGE_LIMIT.maxCalls);
+    expect(await listWatchRecords(context)).toMatchObject([
+      { nearEdgePercent: null },
+    ]);
+
+    await reviewAccount(context, USER_ID);
+    expect(await listWatchRecords(context)).toMatchObject([
+      { nearEdgePercent: 10 },
+    ]);
+  });
 });

@@ -1,5 +1,4 @@
 import { DAY_MS } from '@rangebell/core';
-import { logger } from 'firebase-functions/logger';
 import type { BackendContext } from '../../context';
 import { hasDeviceSeenSince, listPushTokens } from '../../db/devices';
 import { hasWalletAddedSince } from '../../db/wallets';
@@ -7,7 +6,6 @@ import {
   hasPausedRecord,
   listWatchSummaries,
 } from '../../db/watchRecordQueries';
-import { describeError } from '../../describeError';
 import { applyWorkBudget, setSchedules } from './workBudget';
 
 const MAX_IDLE_MS = 30 * DAY_MS;
@@ -25,7 +23,8 @@ async function isAccountActive(
   );
 }
 
-async function reviewAccount(
+/** Pauses an idle account, and reapplies the work budget to an active one. */
+export async function reviewSchedules(
   context: BackendContext,
   userId: string,
 ): Promise<void> {
@@ -35,20 +34,6 @@ async function reviewAccount(
     const wallets = await listWatchSummaries(context.db, userId);
     await setSchedules(context, wallets, 'paused');
   }
-}
-
-/** Pauses the idle accounts and reapplies the work budget to the others. */
-export async function reviewAccounts(
-  context: BackendContext,
-  userIds: string[],
-): Promise<void> {
-  await Promise.all(
-    userIds.map(userId =>
-      reviewAccount(context, userId).catch(error =>
-        logger.error('Account review failed', { error: describeError(error) }),
-      ),
-    ),
-  );
 }
 
 export async function resumeAccount(
