@@ -1,9 +1,10 @@
 // The wire format is described in contracts/BatchReader.sol.
 import type { Address, Hex } from '@rangebell/core';
 import { invariant } from 'es-toolkit';
-import { encodeAbiParameters } from 'viem';
+import { encodeAbiParameters, numberToHex } from 'viem';
 import batchReader from '../../contracts/BatchReader.json';
-import type { View } from './defineView';
+import { ByteWriter } from './ByteWriter';
+import { WORD_SIZE, type View } from './defineView';
 
 /** EIP-3860 allows 49,152 bytes, less the contract and the ABI framing of its argument. */
 const MAX_REQUEST_SIZE = 49_152 - batchReader.bytecode.length / 2 - 96;
@@ -12,10 +13,14 @@ const MAX_RESPONSE_SIZE = 24_576;
 /** Leaves room for the response's 5M gas under a provider's cap of 25M. */
 const MAX_TYPICAL_GAS = 19_000_000;
 
-const REPEAT_VALUE = 'ff';
+const GROUP_HEADER_SIZE = 12;
+const FIELD_SIZE = 3;
+const UINT32_SIZE = 4;
+const MAX_VALUE_SIZE = 1 + WORD_SIZE;
+const REPEAT_VALUE = 0xff;
 const STATUSES = ['success', 'reverted', 'failed', 'empty'] as const;
 
-/** One ABI word. Hex is left-padded, so a bytesN argument must be given as 32 bytes. */
+/** One ABI word. Hex has whole bytes and is left-padded, so a bytesN argument must be given as 32 bytes. */
 export type Word = Hex | bigint | number;
 
 export type Call<Value = unknown> = {
@@ -29,99 +34,94 @@ export type CallResult<Value> =
   /** reverted: with a reason. failed: out of gas, or no reason. empty: no code at the target. */
   | { status: 'reverted' | 'failed' | 'empty'; value: null };
 
-type Group = { firstCall: Call; encodedCalls: string[] };
-
-function encodeUint(value: number, size: number): string {
-  return value.toString(16).padStart(size * 2, '0');
-}
-
-function toHexDigits(value: Word): string {
-  if (typeof value === 'string') {
-    return value.slice(2);
-  }
-  const unsignedValue = value < 0 ? BigInt.asUintN(256, BigInt(value)) : value;
-  return unsignedValue.toString(16);
-}
-
-function encodeValue(value: Word, previousValue: Word | undefined): string {
+function appendValue(
+  request: ByteWriter,
+  value: Word,
+  previousValue: Word | undefined,
+): void {
   if (value === previousValue) {
-    return REPEAT_VALUE;
+    request.appendUint(REPEAT_VALUE, 1);
+  } else if (typeof value === 'number' && value >= 0 && value < 2 ** 32) {
+    // Token ids and indexes, which are most values, skip the conversion to hex.
+    request.appendUint(UINT32_SIZE, 1);
+    request.appendUint(value, UINT32_SIZE);
+  } else {
+    const hex =
+      typeof value === 'string'
+        ? value
+        : numberToHex(BigInt.asUintN(256, BigInt(value)), { size: WORD_SIZE });
+    request.appendUint((hex.length - '0x'.length) / 2, 1);
+    request.appendHex(hex);
   }
-  const digits = toHexDigits(value);
-  const size = Math.ceil(digits.length / 2);
-  return encodeUint(size, 1) + digits.padStart(size * 2, '0');
 }
 
-function encodeCall(call: Call, previousCall: Call | undefined): string {
-  const args = call.args.map((value, index) =>
-    encodeValue(value, previousCall?.args[index]),
+/** Returns the offset of the group's callCount, which starts at zero. */
+function appendGroupHeader(request: ByteWriter, { view, args }: Call): number {
+  request.appendHex(view.selector);
+  request.appendUint(view.gasLimit, 4);
+  request.appendUint(args.length, 1);
+  request.appendUint(view.fields.length, 1);
+  const callCountOffset = request.size;
+  request.appendUint(0, 2);
+  for (const { offset, size } of view.fields) {
+    request.appendUint(offset, 2);
+    request.appendUint(size, 1);
+  }
+  return callCountOffset;
+}
+
+function getMaxEncodedSize({ view, args }: Call): number {
+  return (
+    GROUP_HEADER_SIZE +
+    view.fields.length * FIELD_SIZE +
+    (args.length + 1) * MAX_VALUE_SIZE
   );
-  return args.join('') + encodeValue(call.target, previousCall?.target);
-}
-
-function encodeGroupHeader({ view, args }: Call, callCount: number): string {
-  return [
-    view.selector.slice(2),
-    encodeUint(view.gasLimit, 4),
-    encodeUint(args.length, 1),
-    encodeUint(view.fields.length, 1),
-    encodeUint(callCount, 2),
-    ...view.fields.map(
-      ([, { offset, size }]) => encodeUint(offset, 2) + encodeUint(size, 1),
-    ),
-  ].join('');
 }
 
 /** The calls of one eth_call. Adjacent calls to the same view form a group. */
 export class Batch {
   readonly calls: Call[] = [];
-  private readonly groups: Group[] = [];
-  private requestSize = 0;
+  private readonly request = new ByteWriter(MAX_REQUEST_SIZE);
+  private callCountOffset = 0;
   private responseSize = 0;
   private typicalGas = 0;
 
-  /** Returns false, and adds nothing, when the call does not fit. */
+  /** Returns false, and adds nothing, when the call may not fit. */
   addCall(call: Call): boolean {
-    const lastGroup = this.groups.at(-1);
-    const group =
-      lastGroup?.firstCall.view === call.view ? lastGroup : undefined;
-    const encodedCall = encodeCall(call, group && this.calls.at(-1));
-    const header = group ? '' : encodeGroupHeader(call, 0);
-
-    const requestSize =
-      this.requestSize + (header.length + encodedCall.length) / 2;
     const responseSize = this.responseSize + 1 + call.view.resultSize;
     const typicalGas = this.typicalGas + call.view.typicalGas;
     if (
-      requestSize > MAX_REQUEST_SIZE ||
+      this.request.size + getMaxEncodedSize(call) > MAX_REQUEST_SIZE ||
       responseSize > MAX_RESPONSE_SIZE ||
       typicalGas > MAX_TYPICAL_GAS
     ) {
       return false;
     }
-
-    this.requestSize = requestSize;
+    this.encodeCall(call);
+    this.calls.push(call);
     this.responseSize = responseSize;
     this.typicalGas = typicalGas;
-    this.calls.push(call);
-    if (group) {
-      group.encodedCalls.push(encodedCall);
-    } else {
-      this.groups.push({ firstCall: call, encodedCalls: [encodedCall] });
-    }
     return true;
+  }
+
+  private encodeCall(call: Call): void {
+    const lastCall = this.calls.at(-1);
+    const previousCall = lastCall?.view === call.view ? lastCall : undefined;
+    if (!previousCall) {
+      this.callCountOffset = appendGroupHeader(this.request, call);
+    }
+    this.request.incrementUint16(this.callCountOffset);
+    call.args.forEach((value, index) =>
+      appendValue(this.request, value, previousCall?.args[index]),
+    );
+    appendValue(this.request, call.target, previousCall?.target);
   }
 
   /** Returns the data of an eth_call that has no `to`. */
   encodeRequest(): string {
-    const groups = this.groups.map(
-      ({ firstCall, encodedCalls }) =>
-        encodeGroupHeader(firstCall, encodedCalls.length) +
-        encodedCalls.join(''),
-    );
     const constructorArgument = encodeAbiParameters(
       [{ type: 'bytes' }],
-      [`0x${groups.join('')}`],
+      [this.request.toHex()],
     );
     return batchReader.bytecode + constructorArgument.slice(2);
   }
@@ -129,23 +129,21 @@ export class Batch {
   /** Returns fewer results than calls when the contract stopped early. */
   decodeResponse(response: Hex): CallResult<unknown>[] {
     let cursor = '0x'.length;
-    function readBytes(size: number): Hex {
-      const start = cursor;
-      cursor += size * 2;
-      return `0x${response.slice(start, cursor)}`;
-    }
-
     const results: CallResult<unknown>[] = [];
     for (const { view } of this.calls) {
       if (cursor >= response.length) {
         break;
       }
-      const status = STATUSES[Number(readBytes(1))];
+      const status = STATUSES[parseInt(response.slice(cursor, cursor + 2), 16)];
+      cursor += 2;
       invariant(status, 'response has an unknown status');
       if (status === 'success') {
         const value: Record<string, unknown> = {};
-        for (const [name, { size, decode }] of view.fields) {
-          value[name] = decode(readBytes(size));
+        for (const { name, size, decode } of view.fields) {
+          value[name] = decode(
+            `0x${response.slice(cursor, cursor + size * 2)}`,
+          );
+          cursor += size * 2;
         }
         results.push({ status, value });
       } else {

@@ -17,7 +17,7 @@ export type Field<Value> = {
 /** A view function, and the fields of its return data that the caller needs. */
 export type View<Result> = {
   selector: Hex;
-  fields: [name: string, field: Field<unknown>][];
+  fields: (Field<unknown> & { name: string })[];
   resultSize: number;
   /** Sizes batches. An underestimate only costs a round trip. */
   typicalGas: number;
@@ -68,11 +68,13 @@ export function defineView<Result>(
   fieldsByName: { [Name in keyof Result]: Field<Result[Name]> },
   { typicalGas = DEFAULT_TYPICAL_GAS, gasLimit = DEFAULT_GAS_LIMIT } = {},
 ): View<Result> {
-  const fields = Object.entries<Field<unknown>>(fieldsByName);
+  const fields = Object.entries<Field<unknown>>(fieldsByName).map(
+    ([name, { offset, size, decode }]) => ({ name, offset, size, decode }),
+  );
   return {
     selector: toFunctionSelector(signature),
     fields,
-    resultSize: sumBy(fields, ([, { size }]) => size),
+    resultSize: sumBy(fields, ({ size }) => size),
     typicalGas,
     gasLimit,
   };

@@ -4,24 +4,24 @@ import {
   type WalletQuery,
   type WalletsCheck,
 } from '@rangebell/core';
-import { flatMap, flatten, partition } from 'es-toolkit';
+import { flatMap, partition } from 'es-toolkit';
 import { getFixedRegistries } from '../discovery/registries';
 import { selectGaugesToCheck } from '../discovery/selectGaugesToCheck';
 import { readCurrentTicks } from '../protocols/readCurrentTicks';
 import type { ReadContext } from '../ReadContext';
+import { isolateRateLimit } from './isolateRateLimit';
 import {
   compareCounts,
   compareHolders,
   compareLiquidity,
   compareStakers,
-  type Comparison,
-} from './comparisons';
-import { isolateRateLimit } from './isolateRateLimit';
+  type Mismatch,
+} from './mismatches';
 
 async function compareGaugeCounts(
   context: ReadContext,
   wallets: WalletQuery[],
-): Promise<Comparison[]> {
+): Promise<Mismatch[]> {
   const getGauges = await selectGaugesToCheck(
     context,
     wallets.map(wallet => wallet.owner),
@@ -41,14 +41,18 @@ async function compareWallets(
   // A deployment that has left the table must not fail the other wallets.
   const [positions, unsupportedPositions] = partition(
     flatMap(wallets, ({ owner, knownPositions }) =>
-      knownPositions.map(position => ({ owner, position })),
+      knownPositions.map(position => ({
+        owner,
+        tokenId: Number(position.positionKey),
+        position,
+      })),
     ),
     ({ position }) =>
       findDeployment(snapshot.network, position.managerAddress) !== undefined,
   );
   const registries = getFixedRegistries(snapshot.network);
 
-  const [tickByPoolAddress, ...comparisonLists] = await Promise.all([
+  const [tickByPoolAddress, ...mismatchLists] = await Promise.all([
     readCurrentTicks(
       snapshot,
       positions.map(({ position }) => position),
@@ -59,17 +63,15 @@ async function compareWallets(
     compareCounts(context, wallets, () => registries),
     compareGaugeCounts(context, wallets),
   ]);
-  const comparisons = flatten(comparisonLists);
+  const [unreadable, changed] = partition(
+    mismatchLists.flat(),
+    mismatch => mismatch.isUnreadable,
+  );
   return {
     block,
     tickByPoolAddress,
-    changedOwners: getOwners(
-      comparisons.filter(({ isEqual }) => isEqual === false),
-    ),
-    unreadableOwners: getOwners([
-      ...comparisons.filter(({ isEqual }) => isEqual === null),
-      ...unsupportedPositions,
-    ]),
+    changedOwners: getOwners(changed),
+    unreadableOwners: getOwners([...unreadable, ...unsupportedPositions]),
   };
 }
 
