@@ -42,10 +42,10 @@ export type TokenReader = (
 async function readSymbolBytes(
   snapshot: Snapshot,
   address: Address,
-): Promise<Hex> {
+): Promise<Hex | null> {
   const result = await snapshot.read(SYMBOL, address);
   if (!result) {
-    return '0x';
+    return null;
   }
   const { firstWord, length, textStart, textEnd } = result;
   const isString = Number(firstWord) === WORD_SIZE;
@@ -87,9 +87,13 @@ export function createTokenReader(): TokenReader {
       readDecimals(snapshot, address),
     ]);
     const symbol =
-      sanitizeSymbol(hexToString(symbolBytes)) || shortenAddress(address);
+      sanitizeSymbol(hexToString(symbolBytes ?? '0x')) ||
+      shortenAddress(address);
     const token = { address, symbol, decimals };
-    cache.set(cacheKey, token);
+    // A paused or upgrading token may answer the next read.
+    if (symbolBytes !== null && decimals !== null) {
+      cache.set(cacheKey, token);
+    }
     return token;
   };
 }

@@ -1,5 +1,9 @@
 import { shortenAddress, type Token } from '@rangebell/core';
-import { startReaderFixture, type ReaderFixture } from './readerFixture';
+import {
+  startReaderFixture,
+  type ReaderFixture,
+  type TestWallet,
+} from './readerFixture';
 
 let fixture: ReaderFixture;
 
@@ -73,5 +77,48 @@ test('sanitizes a long symbol with direction characters', async () => {
 
   expect(await scanToken(token)).toMatchObject({
     symbol: `${'A'.repeat(19)}…`,
+  });
+});
+
+describe('a token whose code changes', () => {
+  let wallet: TestWallet;
+  let token: Token;
+
+  async function scanTokens(): Promise<Token[]> {
+    const { positions } = await wallet.read();
+    return positions.flatMap(({ token0, token1 }) => [token0, token1]);
+  }
+
+  beforeEach(async () => {
+    wallet = fixture.createWallet();
+    token = await fixture.chain.deployToken({ symbol: 'PROXY' });
+    const tokens = [token, fixture.chain.getToken('WETH')] as const;
+    await wallet.mintPosition(
+      await fixture.createPool('uniswap_v3', { tokens }),
+    );
+  });
+
+  test('is read again after it failed once', async () => {
+    const restoreChain = await fixture.chain.takeSnapshot();
+    await fixture.chain.client.setCode({
+      address: token.address,
+      bytecode: '0xfe',
+    });
+    await scanTokens();
+    await restoreChain();
+
+    expect(await scanTokens()).toContainEqual(token);
+  });
+
+  test('adds no traffic by returning 200 KB', async () => {
+    // PUSH3 200,000, then return that many bytes.
+    await fixture.chain.client.setCode({
+      address: token.address,
+      bytecode: '0x62030d405ff3',
+    });
+    fixture.resetProxy();
+
+    expect(await scanTokens()).toHaveLength(2);
+    expect(fixture.proxy.stats.byteCount).toBeLessThan(20_000);
   });
 });
