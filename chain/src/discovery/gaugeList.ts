@@ -126,7 +126,19 @@ async function updateFactoryGauges(
   };
 }
 
-/** Adds the gauges of new and pending pools. Starts from nothing when the last rebuild precedes minRebuildBlockNumber. */
+/** A pool's gauge never changes, so known gauges stay even if the factory does not answer. */
+function resetPoolCursors(list: GaugeList, blockNumber: number): GaugeList {
+  return {
+    rebuildBlockNumber: blockNumber,
+    factories: list.factories.map(entry => ({
+      ...entry,
+      poolCount: 0,
+      pendingPools: [],
+    })),
+  };
+}
+
+/** Adds the gauges of new and pending pools. Asks every pool again when the last rebuild precedes minRebuildBlockNumber. */
 export async function updateGaugeList(
   { snapshot, cache }: ReadContext,
   storedList: GaugeList,
@@ -134,7 +146,7 @@ export async function updateGaugeList(
 ): Promise<GaugeList> {
   const baseList =
     storedList.rebuildBlockNumber < minRebuildBlockNumber
-      ? { ...EMPTY_LIST, rebuildBlockNumber: snapshot.blockNumber }
+      ? resetPoolCursors(storedList, snapshot.blockNumber)
       : storedList;
   const factories = await Promise.all(
     NETWORKS[snapshot.network].deployments

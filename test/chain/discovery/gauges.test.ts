@@ -1,6 +1,11 @@
 import { createMemoryChainCache } from '@rangebell/chain';
-import { MINUTE_MS, type ChainReader } from '@rangebell/core';
-import { range } from 'es-toolkit';
+import {
+  MINUTE_MS,
+  NETWORKS,
+  type AerodromeDeployment,
+  type ChainReader,
+} from '@rangebell/core';
+import { invariant, range } from 'es-toolkit';
 import { deriveAddress, type LocalPool } from '../../../dev/chains';
 import {
   startReaderFixture,
@@ -139,4 +144,22 @@ test('a check finds a stake in the new gauge of an old pool', async () => {
 
   expect((await wallet.check()).changedOwners).toContain(wallet.owner);
   expect((await wallet.read()).positions).toMatchObject([toRef(position)]);
+});
+
+test('a rebuild keeps the gauges of a factory that does not answer', async () => {
+  const factory = NETWORKS.base.deployments.find(
+    (deployment): deployment is AerodromeDeployment =>
+      deployment.protocol === 'aero',
+  )?.factory;
+  invariant(factory, 'base has no aero deployment');
+  await wallet.read();
+  const position = await mintStakedPosition(pools.aero);
+  // Three hours of blocks, which makes the gauge list due for a rebuild.
+  await fixture.chain.skipBlocks(54_000);
+  const restoreChain = await fixture.chain.takeSnapshot();
+  await fixture.chain.client.setCode({ address: factory, bytecode: '0xfe' });
+
+  const { unreadable } = await wallet.read().finally(restoreChain);
+
+  expect(unreadable).toEqual([toRef(position)]);
 });
