@@ -1,9 +1,10 @@
-import type { Address } from '@rangebell/core';
+import { MINUTE_MS, type Address } from '@rangebell/core';
 import { pad, toEventSelector } from 'viem';
 import type { Snapshot } from '../batch/Snapshot';
 import { getDeployment } from '../protocols/deployments';
 import { NFT } from '../protocols/nftViews';
 import type { ReadContext } from '../ReadContext';
+import { estimateBlockCount } from '../rpc/estimateBlockCount';
 import { RpcError } from '../rpc/RpcError';
 import { readAvailableLogs } from './readAvailableLogs';
 import { searchOwnerIndex } from './searchOwnerIndex';
@@ -11,24 +12,27 @@ import { searchOwnerIndex } from './searchOwnerIndex';
 const TRANSFER_TOPIC = toEventSelector('Transfer(address,address,uint256)');
 /** Past this many pages, the owner index is the cheaper way. */
 const MAX_LOG_PAGE_COUNT = 32;
+/** Two check periods. */
+const RECENT_TRANSFER_MS = 10 * MINUTE_MS;
 
 /** Yields the ids of NFTs that were sent to owner, newest first. */
 async function* searchTransferLogs(
   snapshot: Snapshot,
   managerAddress: Address,
   owner: Address,
+  { fromBlock, maxPageCount }: { fromBlock: number; maxPageCount: number },
 ): AsyncGenerator<number[]> {
   const pages = readAvailableLogs(snapshot, {
     address: managerAddress,
     topics: [TRANSFER_TOPIC, null, pad(owner)],
-    fromBlock: getDeployment(snapshot.network, managerAddress).startBlock,
+    fromBlock,
     order: 'newestFirst',
   });
   let pageCount = 0;
   for await (const { logs } of pages) {
     yield logs.map(({ topics }) => Number(topics[3]));
     pageCount += 1;
-    if (pageCount > MAX_LOG_PAGE_COUNT) {
+    if (pageCount > maxPageCount) {
       return;
     }
   }
@@ -55,9 +59,21 @@ export async function* searchSingleton(
   owner: Address,
 ): AsyncGenerator<number[]> {
   const { snapshot } = context;
+  const { startBlock } = getDeployment(snapshot.network, managerAddress);
+  const recentBlock =
+    snapshot.blockNumber -
+    estimateBlockCount(snapshot.network, RECENT_TRANSFER_MS);
   const searches = [
-    searchTransferLogs(snapshot, managerAddress, owner),
+    searchTransferLogs(snapshot, managerAddress, owner, {
+      fromBlock: startBlock,
+      maxPageCount: MAX_LOG_PAGE_COUNT,
+    }),
     searchOwnerIndex(context, managerAddress, owner),
+    // With millions of ids, the index takes hours to notice that an old one changed owner.
+    searchTransferLogs(snapshot, managerAddress, owner, {
+      fromBlock: Math.max(startBlock, recentBlock),
+      maxPageCount: Infinity,
+    }),
   ];
   try {
     for (const search of searches) {

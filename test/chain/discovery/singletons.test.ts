@@ -1,4 +1,5 @@
 import { createMemoryChainCache } from '@rangebell/chain';
+import type { Address } from '@rangebell/core';
 import { range } from 'es-toolkit';
 import { numberToHex } from 'viem';
 import type { LocalPool, LocalPosition } from '../../../dev/chains';
@@ -21,6 +22,15 @@ beforeAll(async () => {
 });
 afterAll(() => fixture.stop());
 beforeEach(() => fixture.resetProxy());
+
+/** The sweep starts with the newest page, so it reaches existing positions only on its second. */
+function startSecondIndexPage(managerAddress: Address) {
+  return fixture.chain.client.setStorageAt({
+    address: managerAddress,
+    index: NEXT_TOKEN_ID_SLOT,
+    value: numberToHex(50_010, { size: 32 }),
+  });
+}
 
 test.each(['uniswap_v4', 'infinity'] as const)(
   '%s labels the native coin',
@@ -151,12 +161,7 @@ describe('without logs', () => {
     const secondWallet = fixture.createWallet(fixture.createReader(options));
     await firstWallet.mintPosition(busyPool);
     const position = await secondWallet.mintPosition(busyPool);
-    // Both positions are now on the second page of the index.
-    await fixture.chain.client.setStorageAt({
-      address: managerAddress,
-      index: NEXT_TOKEN_ID_SLOT,
-      value: numberToHex(50_010, { size: 32 }),
-    });
+    await startSecondIndexPage(managerAddress);
 
     expect(await firstWallet.read()).toMatchObject({
       positions: [],
@@ -167,4 +172,20 @@ describe('without logs', () => {
       unlistedCount: 0,
     });
   });
+});
+
+test('narrow logs reveal a recent transfer of an old id that the sweep has not reached', async () => {
+  const wallet = fixture.createWallet(
+    fixture.createReader({ sweepTimeoutMs: 0 }),
+  );
+  const position = await fixture.createWallet().mintPosition(pool);
+  await fixture.chain.transferPosition(position, wallet.owner);
+  await fixture.chain.skipBlocks(500);
+  const restoreChain = await fixture.chain.takeSnapshot();
+  await startSecondIndexPage(pool.managerAddress);
+  fixture.proxy.setOptions({ maxLogBlocks: 10 });
+
+  const { positions } = await wallet.read().finally(restoreChain);
+
+  expect(positions).toMatchObject([toRef(position)]);
 });
