@@ -7,8 +7,9 @@ import {
   WALLET_IMPORT_MESSAGES,
   type Address,
   type ChainReader,
+  type NetworkId,
 } from '@rangebell/core';
-import { attempt } from 'es-toolkit';
+import { attempt, compact, without } from 'es-toolkit';
 import {
   createChainReader,
   createMemoryChainCache,
@@ -63,6 +64,18 @@ async function resolveOwner(
   return address;
 }
 
+function formatFaults(
+  network: NetworkId,
+  failure: string | null,
+  endpointFaults: string[],
+): string[] {
+  return compact([
+    failure &&
+      `${NETWORKS[network].name} scan is incomplete (${getRpcUrlVariable(network)}): ${failure}`,
+    ...without(endpointFaults, failure).map(fault => `Warning: ${fault}`),
+  ]);
+}
+
 /** Returns whether every network's scan was complete. */
 async function scanWallet(
   args: string[],
@@ -71,8 +84,9 @@ async function scanWallet(
 ): Promise<boolean> {
   const { addressInput, isJson } = parseArguments(args);
   const urls = parseRpcUrls(env);
+  const rpcClients = createRpcClients(urls);
   const reader = createChainReader({
-    rpcClients: createRpcClients(urls),
+    rpcClients,
     cache: createMemoryChainCache(),
     sweepTimeoutMs: MINUTE_MS,
   });
@@ -86,17 +100,18 @@ async function scanWallet(
 
   const scans = await Promise.all(
     networks.map(async network => {
-      const scan = await scanNetwork(reader, network, owner);
+      const [scan, endpointFaults] = await Promise.all([
+        scanNetwork(reader, network, owner),
+        rpcClients[network].diagnoseEndpoints(),
+      ]);
       if (!isJson) {
-        scan.positions.forEach(position =>
-          output.log(formatPositionLine(position)),
-        );
+        scan.positions
+          .map(formatPositionLine)
+          .forEach(line => output.log(line));
       }
-      if (scan.failure) {
-        output.error(
-          `${NETWORKS[network].name} scan is incomplete (${getRpcUrlVariable(network)}): ${scan.failure}`,
-        );
-      }
+      formatFaults(network, scan.failure, endpointFaults).forEach(line =>
+        output.error(line),
+      );
       return scan;
     }),
   );

@@ -45,6 +45,9 @@ export async function scanNetwork(
           : null,
     };
   } catch (error) {
-    return { positions: [], failure: String(error) };
+    return {
+      positions: [],
+      failure: error instanceof Error ? error.message : String(error),
+    };
   }
 }

@@ -5,7 +5,7 @@ import {
   type Block,
   type NetworkId,
 } from '@rangebell/core';
-import { delay, mapValues, random } from 'es-toolkit';
+import { compact, delay, mapValues, random } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { numberToHex } from 'viem';
 import { RpcEndpoint, type RpcRequest } from './RpcEndpoint';
@@ -35,9 +35,17 @@ const REQUEST_ERROR_KINDS: RpcErrorKind[] = [
   'rejected',
 ];
 /** An older head block means that the node is lagging or frozen. */
-export const MAX_HEAD_AGE_MS = MINUTE_MS;
+const MAX_HEAD_AGE_MS = MINUTE_MS;
+/** Healthy nodes behind one load balancer differ by a few of the fastest networks' blocks. */
+const MAX_HEAD_REGRESSION_MS = 5 * SECOND_MS;
 
-export type RpcOptions = { requestTimeoutMs?: number; firstBackoffMs?: number };
+const HEAD_REQUEST = {
+  method: 'eth_getBlockByNumber',
+  params: ['latest', false],
+  resultSchema: blockSchema,
+};
+
+type RpcOptions = { requestTimeoutMs?: number; firstBackoffMs?: number };
 
 /** Returns an RpcError and rethrows anything else, such as an abort. */
 function catchRpcError(error: unknown): RpcError {
@@ -52,7 +60,7 @@ export class RpcClient {
   readonly network: NetworkId;
   /** The endpoint that answered last comes first. */
   private endpoints: RpcEndpoint[];
-  private highestBlockNumber = 0;
+  private newestHeadTime = 0;
   private readonly firstBackoffMs: number;
   private readonly queueRetry = pLimit(RETRY_QUEUE_CONCURRENCY);
 
@@ -127,12 +135,7 @@ export class RpcClient {
    * returns the newest one, and its time tells the caller how old the data is.
    */
   async readHeadBlock(signal?: AbortSignal): Promise<Block> {
-    const request = {
-      method: 'eth_getBlockByNumber',
-      params: ['latest', false],
-      resultSchema: blockSchema,
-      signal,
-    };
+    const request = { ...HEAD_REQUEST, signal };
     let head = await this.request(request);
     for (const endpoint of this.endpoints.slice(1)) {
       if (!this.isStale(head)) {
@@ -144,13 +147,30 @@ export class RpcClient {
         this.preferEndpoint(endpoint);
       }
     }
-    this.highestBlockNumber = Math.max(this.highestBlockNumber, head.number);
+    this.newestHeadTime = Math.max(this.newestHeadTime, head.time);
     return head;
+  }
+
+  /** Describes each endpoint that fails or lags, which failover would otherwise hide. */
+  async diagnoseEndpoints(): Promise<string[]> {
+    const faults = await Promise.all(
+      this.endpoints.map(async endpoint => {
+        const head = await endpoint.request(HEAD_REQUEST).catch(catchRpcError);
+        if (head instanceof RpcError) {
+          return head.message;
+        }
+        return (
+          this.isStale(head) &&
+          `${endpoint.name}: the head block is from ${new Date(head.time).toISOString()}`
+        );
+      }),
+    );
+    return compact(faults);
   }
 
   private isStale(head: Block): boolean {
     return (
-      head.number < this.highestBlockNumber ||
+      this.newestHeadTime - head.time > MAX_HEAD_REGRESSION_MS ||
       Date.now() - head.time > MAX_HEAD_AGE_MS
     );
   }

@@ -38,7 +38,7 @@ function createTransport(
 
 /** One RPC URL. The URL stays inside the transports and appears in no error. */
 export class RpcEndpoint {
-  private readonly name: string;
+  readonly name: string;
   private readonly expectedChainId: number;
   private readonly hasValidUrl: boolean;
   private readonly singleTransport: EIP1193RequestFn;

@@ -1,4 +1,5 @@
-import { execFile } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { promisify } from 'node:util';
 import { runScanCommand } from '../../../chain/cli/runScanCommand';
 import { deriveAddress, type LocalPosition } from '../../../dev/chains';
@@ -94,6 +95,30 @@ test('names the settings when no network has a URL', async () => {
     exitCode: 2,
     stderr: expect.stringContaining('RPC_URL_ETHEREUM'),
   });
+});
+
+test('warns about a faulty endpoint that failover hides', async () => {
+  const env = { RPC_URL_BASE: `${fixture.chain.url},ws://127.0.0.1:1` };
+
+  expect(await runScan([position.owner], env)).toMatchObject({
+    exitCode: 0,
+    stderr: expect.stringContaining(
+      'Warning: base endpoint 2: not an http or https URL',
+    ),
+  });
+});
+
+test('the process ends quietly when its output pipe closes', async () => {
+  const child = spawn(
+    process.execPath,
+    ['--import=tsx', 'chain/cli/scan.ts', position.owner],
+    { env: { RPC_URL_BASE: fixture.chain.url } },
+  );
+  child.stdout.destroy();
+
+  const [exitCode] = await once(child, 'exit');
+
+  expect(exitCode).toBe(0);
 });
 
 test('the process names a failed network, keeps the others and exits with 1', async () => {

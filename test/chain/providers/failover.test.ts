@@ -1,6 +1,7 @@
 import { inspect } from 'node:util';
 import { createRpcClients } from '@rangebell/chain';
 import type { Address } from '@rangebell/core';
+import { numberToHex } from 'viem';
 import {
   startRpcProxy,
   type RpcProxy,
@@ -140,3 +141,29 @@ test.each(['127.0.0.1:1', 'ws://127.0.0.1:1'])(
     });
   },
 );
+
+test('a head that is one block behind the last does not cause a failover', async () => {
+  const timestamp = numberToHex(Math.floor(Date.now() / 1000));
+  const { base } = createRpcClients({ base: [faultyUrl, fixture.proxy.url] });
+  fixture.proxy.resetStats();
+
+  for (const number of ['0x2', '0x1']) {
+    faultyProxy.setOptions(
+      overrideResult('eth_getBlockByNumber', { number, timestamp }),
+    );
+    await base.readHeadBlock();
+  }
+
+  expect(fixture.proxy.stats.requestCount).toBe(0);
+});
+
+test('a diagnosis names a frozen endpoint and the time of its head', async () => {
+  faultyProxy.setOptions(
+    overrideResult('eth_getBlockByNumber', { number: '0x1', timestamp: '0x1' }),
+  );
+  const { base } = createRpcClients({ base: [faultyUrl] });
+
+  expect(await base.diagnoseEndpoints()).toEqual([
+    'base endpoint 1: the head block is from 1970-01-01T00:00:01.000Z',
+  ]);
+});
