@@ -40,6 +40,10 @@ export const FIXTURES: Record<string, WidgetState | WidgetSnapshot> = {
     majors,
     buildSource([7, 12], '08:00'),
   ),
+  snapshotThreeOutOfRange: buildWidgetSnapshot(
+    majors,
+    buildSource([3, 7, 12], '09:00'),
+  ),
 };
 
 export function getFixturePath(name: string): string {
