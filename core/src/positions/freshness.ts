@@ -17,7 +17,7 @@ export function hasStaleFigures(position: Position, now: number): boolean {
 }
 
 /** Returns 0 for a network that was never checked. */
-function getNetworkCheckedAt(
+export function getNetworkCheckedAt(
   network: NetworkId,
   checks: readonly NetworkCheck[],
 ): number {

@@ -151,6 +151,19 @@ describe('age', () => {
     expect(checkedAt).toBe(NOW + HOUR_MS);
   });
 
+  it("is that of its own network's check for an empty network folder", () => {
+    const folder = buildFolder({ kind: 'by_network', ruleValue: 'base' });
+
+    const { checkedAt } = buildSnapshot(folder, {
+      networkChecks: [
+        buildCheck('base', NOW),
+        buildCheck('arbitrum', NOW - HOUR_MS),
+      ],
+    });
+
+    expect(checkedAt).toBe(NOW);
+  });
+
   it('is unknown with no position and no check', () => {
     expect(buildSnapshot(null, {})).toMatchObject({
       checkedAt: null,

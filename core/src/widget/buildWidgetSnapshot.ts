@@ -10,7 +10,11 @@ import {
 import { getFolderPositions, isClosedFolder } from '../folders';
 import { getFolderLink } from '../links';
 import { NETWORKS } from '../networks';
-import { getStatusCheckedAt, STALE_AFTER_MS } from '../positions';
+import {
+  getNetworkCheckedAt,
+  getStatusCheckedAt,
+  STALE_AFTER_MS,
+} from '../positions';
 import type { WidgetRow, WidgetSnapshot } from './types';
 
 /** The row count of the large widget. */
@@ -35,23 +39,21 @@ function buildRow(position: Position): WidgetRow {
   };
 }
 
-function getOldestCheckTime(
+function listCheckTimes(
+  folder: Folder | null,
   members: readonly Position[],
   networkChecks: readonly NetworkCheck[],
-): number | null {
-  // A position on any network could join an empty folder, such as "Out of range".
-  const subjects =
-    members.length > 0
-      ? members
-      : networkChecks.map(({ network }) => ({
-          network,
-          updatedAt: 0,
-          stale: false,
-        }));
-  const checkTimes = subjects.map(subject =>
-    getStatusCheckedAt(subject, networkChecks),
-  );
-  return minBy(checkTimes, checkTime => checkTime) ?? null;
+): number[] {
+  if (members.length > 0) {
+    return members.map(member => getStatusCheckedAt(member, networkChecks));
+  }
+  // An empty folder, such as "Out of range", depends on every network that could fill it.
+  return networkChecks
+    .filter(
+      ({ network }) =>
+        folder?.kind !== 'by_network' || folder.ruleValue === network,
+    )
+    .map(({ network }) => getNetworkCheckedAt(network, networkChecks));
 }
 
 /** The app and the server both call this. A null folder is the built-in "All" list. */
@@ -68,7 +70,8 @@ export function buildWidgetSnapshot(
     members,
     position => position.status === 'out_of_range',
   );
-  const checkedAt = getOldestCheckTime(members, networkChecks);
+  const checkTimes = listCheckTimes(folder, members, networkChecks);
+  const checkedAt = minBy(checkTimes, checkTime => checkTime) ?? null;
   return {
     folderId,
     folderName: folder?.name ?? 'All',
