@@ -45,9 +45,6 @@ type BaseDeployment = {
 export type V3Deployment = BaseDeployment & {
   protocol: 'uniswap_v3' | 'pancakeswap_v3';
   factory: Address;
-  /** The CREATE2 deployer of pools. */
-  poolDeployer: Address;
-  initCodeHash: Hex;
   masterChef?: Address;
   feeTiers: { feePips: number; tickSpacing: number }[];
 };

@@ -10,6 +10,7 @@ import {
   type LocalContract,
 } from '../node/contracts';
 import { getListedToken } from '../tokens';
+import { PANCAKE_POOL_DEPLOYER } from './poolKeys';
 import type { ProtocolAdapter, StakingAdapter } from './ProtocolAdapter';
 import { createV3ManagerCalls, createV3PoolCalls } from './v3Family';
 
@@ -55,7 +56,7 @@ export function createPancakeswapV3Adapter(
   client: LocalClient,
   deployment: V3Deployment,
 ): ProtocolAdapter {
-  const { poolDeployer, positionManager } = deployment;
+  const { positionManager } = deployment;
   const { wrappedNativeAddress } = NETWORKS[client.network];
   invariant(deployment.masterChef, `${client.network} has no masterChef`);
   const masterChef = getContract(client, 'MasterChefV3', deployment.masterChef);
@@ -70,12 +71,14 @@ export function createPancakeswapV3Adapter(
   async function installExchange() {
     const { bytecode } = getArtifact('PancakeV3Pool');
     await client.setCode({ address: POOL_CODE_ADDRESS, bytecode });
-    await getContract(client, 'PancakePoolDeployer', poolDeployer).install([
-      POOL_CODE_ADDRESS,
-    ]);
-    await factory.install([poolDeployer]);
+    await getContract(
+      client,
+      'PancakePoolDeployer',
+      PANCAKE_POOL_DEPLOYER,
+    ).install([POOL_CODE_ADDRESS]);
+    await factory.install([PANCAKE_POOL_DEPLOYER]);
     await manager.install([
-      poolDeployer,
+      PANCAKE_POOL_DEPLOYER,
       factory.address,
       wrappedNativeAddress,
       zeroAddress,

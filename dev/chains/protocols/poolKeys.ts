@@ -29,6 +29,13 @@ export const DYNAMIC_FEE_HOOK_ADDRESS: Address =
 
 export const AERODROME_POOL_IMPLEMENTATION = deriveAddress('aerodrome pool');
 
+export const PANCAKE_POOL_DEPLOYER =
+  '0x41ff9aa7e16b8b1a8a8dc4f0efacd93d02d071c9';
+
+const UNISWAP_POOL_CODE_HASH =
+  '0xe34f199b19b2b4f47f68442619d555527d244f78a3297ea89325f843f87b8b54';
+const PANCAKE_POOL_CODE_HASH =
+  '0x6ce8eb472fa82df5469c6ab6d485f17c3ad13c8cd7af59b3d4a8026c5ce0f7e2';
 const DYNAMIC_FEE_FLAG = 0x800000;
 const CLONE_PREFIX = '0x3d602d80600a3d3981f3363d3d373d3d3d363d73';
 const CLONE_SUFFIX = '0x5af43d82803e903d91602b57fd5bf3';
@@ -53,10 +60,17 @@ function getPairAddress(
 }
 
 export function getV3PoolAddress(
-  { poolDeployer, initCodeHash }: V3Deployment,
+  { protocol, factory }: V3Deployment,
   pool: PoolParameters,
 ): Address {
-  return getPairAddress(poolDeployer, initCodeHash, pool, pool.feePips);
+  return protocol === 'uniswap_v3'
+    ? getPairAddress(factory, UNISWAP_POOL_CODE_HASH, pool, pool.feePips)
+    : getPairAddress(
+        PANCAKE_POOL_DEPLOYER,
+        PANCAKE_POOL_CODE_HASH,
+        pool,
+        pool.feePips,
+      );
 }
 
 export function getAerodromePoolAddress(

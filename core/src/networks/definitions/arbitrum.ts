@@ -111,9 +111,6 @@ export const arbitrum: Network = {
       positionManager: '0xc36442b4a4522e871399cd717abdd847ab11fe88',
       startBlock: 0,
       factory: '0x1f98431c8ad98523631ae4a59f267346ea31f984',
-      poolDeployer: '0x1f98431c8ad98523631ae4a59f267346ea31f984',
-      initCodeHash:
-        '0xe34f199b19b2b4f47f68442619d555527d244f78a3297ea89325f843f87b8b54',
       feeTiers: [
         { feePips: 100, tickSpacing: 1 },
         { feePips: 500, tickSpacing: 10 },
@@ -141,9 +138,6 @@ export const arbitrum: Network = {
       positionManager: '0x46a15b0b27311cedf172ab29e4f4766fbe7f4364',
       startBlock: 101028949,
       factory: '0x0bfbcf9fa4f9c56b0f40a671ad40e0805a091865',
-      poolDeployer: '0x41ff9aa7e16b8b1a8a8dc4f0efacd93d02d071c9',
-      initCodeHash:
-        '0x6ce8eb472fa82df5469c6ab6d485f17c3ad13c8cd7af59b3d4a8026c5ce0f7e2',
       masterChef: '0x5e09acf80c0296740ec5d6f643005a4ef8daa694',
       feeTiers: [
         { feePips: 100, tickSpacing: 1 },

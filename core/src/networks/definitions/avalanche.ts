@@ -105,9 +105,6 @@ export const avalanche: Network = {
       positionManager: '0x655c406ebfa14ee2006250925e54ec43ad184f8b',
       startBlock: 27832971,
       factory: '0x740b1c1de25031c31ff4fc9a62f554a55cdc1bad',
-      poolDeployer: '0x740b1c1de25031c31ff4fc9a62f554a55cdc1bad',
-      initCodeHash:
-        '0xe34f199b19b2b4f47f68442619d555527d244f78a3297ea89325f843f87b8b54',
       feeTiers: [
         { feePips: 100, tickSpacing: 1 },
         { feePips: 500, tickSpacing: 10 },

@@ -117,9 +117,6 @@ export const base: Network = {
       positionManager: '0x03a520b32c04bf3beef7beb72e919cf822ed34f1',
       startBlock: 1371680,
       factory: '0x33128a8fc17869897dce68ed026d694621f6fdfd',
-      poolDeployer: '0x33128a8fc17869897dce68ed026d694621f6fdfd',
-      initCodeHash:
-        '0xe34f199b19b2b4f47f68442619d555527d244f78a3297ea89325f843f87b8b54',
       feeTiers: [
         { feePips: 100, tickSpacing: 1 },
         { feePips: 200, tickSpacing: 4 },
@@ -181,9 +178,6 @@ export const base: Network = {
       positionManager: '0x46a15b0b27311cedf172ab29e4f4766fbe7f4364',
       startBlock: 2912007,
       factory: '0x0bfbcf9fa4f9c56b0f40a671ad40e0805a091865',
-      poolDeployer: '0x41ff9aa7e16b8b1a8a8dc4f0efacd93d02d071c9',
-      initCodeHash:
-        '0x6ce8eb472fa82df5469c6ab6d485f17c3ad13c8cd7af59b3d4a8026c5ce0f7e2',
       masterChef: '0xc6a2db661d5a5690172d8eb0a7dea2d3008665a3',
       feeTiers: [
         { feePips: 100, tickSpacing: 1 },

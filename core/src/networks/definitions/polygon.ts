@@ -99,9 +99,6 @@ export const polygon: Network = {
       positionManager: '0xc36442b4a4522e871399cd717abdd847ab11fe88',
       startBlock: 22757547,
       factory: '0x1f98431c8ad98523631ae4a59f267346ea31f984',
-      poolDeployer: '0x1f98431c8ad98523631ae4a59f267346ea31f984',
-      initCodeHash:
-        '0xe34f199b19b2b4f47f68442619d555527d244f78a3297ea89325f843f87b8b54',
       feeTiers: [
         { feePips: 100, tickSpacing: 1 },
         { feePips: 500, tickSpacing: 10 },

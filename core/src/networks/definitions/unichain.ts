@@ -93,9 +93,6 @@ export const unichain: Network = {
       positionManager: '0x943e6e07a7e8e791dafc44083e54041d743c46e9',
       startBlock: 0,
       factory: '0x1f98400000000000000000000000000000000003',
-      poolDeployer: '0x1f98400000000000000000000000000000000003',
-      initCodeHash:
-        '0xe34f199b19b2b4f47f68442619d555527d244f78a3297ea89325f843f87b8b54',
       feeTiers: [
         { feePips: 100, tickSpacing: 1 },
         { feePips: 500, tickSpacing: 10 },
