@@ -12,6 +12,7 @@ import {
 } from 'firebase-admin/firestore';
 import { getFolderItemsCollection } from './folderItems';
 import { getPositionsCollection } from './positions';
+import { splitInFilter } from './queryByValues';
 
 /** Firestore multiplies the lengths of a query's "in" filters and allows this product. */
 const MAX_DISJUNCTIONS = 30;
@@ -108,9 +109,5 @@ export function listFolderItemsByPosition(
   positionIds: string[],
 ): Promise<FolderItem[]> {
   const query = getFolderItemsQuery(db, userId, folderId);
-  return runQueries(
-    chunk(positionIds, MAX_DISJUNCTIONS).map(ids =>
-      query.where('positionId', 'in', ids),
-    ),
-  );
+  return runQueries(splitInFilter(query, 'positionId', positionIds));
 }
