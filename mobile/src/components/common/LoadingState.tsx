@@ -1,16 +1,18 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../theme';
 
 type Props = { label: string };
 
 export default function LoadingState({ label }: Props) {
   return (
-    <ActivityIndicator
+    <View
       accessible
+      role="progressbar"
       aria-label={label}
-      color={colors.accent}
       style={styles.spinner}
-    />
+    >
+      <ActivityIndicator aria-hidden color={colors.accent} />
+    </View>
   );
 }
 

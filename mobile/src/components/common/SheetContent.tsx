@@ -19,6 +19,8 @@ export default function SheetContent({ label, style, children }: Props) {
     <View
       role="dialog"
       aria-label={label}
+      // A flattened view has no native counterpart to receive the escape gesture.
+      collapsable={false}
       onAccessibilityEscape={sheet?.requestClose}
       style={[
         styles.content,

@@ -44,21 +44,20 @@ export default function SheetModal({
     return () => modal?.dismiss();
   }, []);
 
-  async function requestClose() {
-    if (
-      !hasUnsavedChanges ||
-      (await device.confirmAction(DISCARD_CONFIRMATION))
-    ) {
+  /** Resolves to false when the user keeps the sheet open. */
+  async function requestClose(): Promise<boolean> {
+    const shouldClose =
+      !hasUnsavedChanges || (await device.confirmAction(DISCARD_CONFIRMATION));
+    if (shouldClose) {
       onClose();
-    } else {
-      modalRef.current?.present();
     }
+    return shouldClose;
   }
 
   // onDismiss also fires after an unmount, when the parent may already show another sheet.
-  function handleDismiss() {
-    if (modalRef.current) {
-      requestClose();
+  async function handleDismiss() {
+    if (modalRef.current && !(await requestClose())) {
+      modalRef.current?.present();
     }
   }
 

@@ -35,13 +35,9 @@ export default function AlertSwitchRow({ position }: Props) {
       <SwitchRow
         title="Range alerts"
         subtitle={suppressionReason}
-        value={
-          update.isPending
-            ? update.variables.alertEnabled
-            : position.alertEnabled
-        }
+        value={position.alertEnabled}
         onValueChange={alertEnabled =>
-          update.mutate({ id: position.id, alertEnabled })
+          update.mutateAsync({ id: position.id, alertEnabled })
         }
       />
       <MutationErrorBanner mutation={update} style={styles.error} />

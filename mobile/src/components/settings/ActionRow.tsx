@@ -8,7 +8,7 @@ type Props = ComponentProps<typeof ListRow> & { isPending: boolean };
 /** A row that is disabled and shows a spinner while its action runs. */
 export default function ActionRow({ isPending, trailing, ...rowProps }: Props) {
   const spinner = (
-    <ActivityIndicator aria-label="In progress" color={colors.accent} />
+    <ActivityIndicator accessibilityLabel="In progress" color={colors.accent} />
   );
   return (
     <ListRow

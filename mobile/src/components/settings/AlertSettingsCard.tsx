@@ -23,7 +23,7 @@ export default function AlertSettingsCard({ user }: Props) {
         <SwitchRow
           title="Range alerts"
           value={user.alertsEnabled}
-          onValueChange={alertsEnabled => update.mutate({ alertsEnabled })}
+          onValueChange={alertsEnabled => update.mutateAsync({ alertsEnabled })}
         />
         <NearEdgeRow
           percent={user.nearEdgePercent}

@@ -29,7 +29,7 @@ export function useQuietHours(user: User) {
 
   function setEnabled(isEnabled: boolean) {
     setValidationError(undefined);
-    update.mutate(isEnabled ? DEFAULT_HOURS : NO_HOURS);
+    return update.mutateAsync(isEnabled ? DEFAULT_HOURS : NO_HOURS);
   }
 
   function openPicker(boundary: Boundary) {

@@ -174,6 +174,19 @@ describe('editing a wallet', () => {
     expect(screen.queryByText('Save label')).toBeNull();
   });
 
+  test('the sheet keeps an edited label when discarding is declined', async () => {
+    const { device } = await renderWithApp(WalletsScreen, {
+      wallets: [buildWallet()],
+    });
+    device.confirmAction.mockResolvedValue(false);
+    await pressButton(/Main/);
+    await fillField('Label', 'Ledger');
+
+    await fireEventAsync(screen.getByLabelText('Main'), 'accessibilityEscape');
+
+    expect(screen.getByLabelText('Label')).toHaveDisplayValue('Ledger');
+  });
+
   test("deleting names and removes the wallet's own folder", async () => {
     const walletFolder = buildFolder({
       id: 'own',
