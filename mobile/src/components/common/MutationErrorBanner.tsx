@@ -1,8 +1,9 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { getErrorMessage } from '../../api/errors';
+import { getErrorMessage, OFFLINE_MESSAGE } from '../../api/errors';
 import { useAnnouncement } from '../../hooks/common/useAnnouncement';
+import { useIsOnline } from '../../hooks/common/useIsOnline';
 import Banner from './Banner';
 
 type Props<Data, Variables> = {
@@ -10,13 +11,21 @@ type Props<Data, Variables> = {
   style?: StyleProp<ViewStyle>;
 };
 
+function describeError(error: Error, isOnline: boolean): string {
+  const message = getErrorMessage(error);
+  return isOnline && message === OFFLINE_MESSAGE
+    ? "That didn't go through while you were offline."
+    : message;
+}
+
 /** Shows why a write failed and repeats it on Retry. Renders nothing otherwise. */
 export default function MutationErrorBanner<Data, Variables>({
   mutation,
   style,
 }: Props<Data, Variables>) {
+  const isOnline = useIsOnline();
   useAnnouncement(
-    mutation.isError ? getErrorMessage(mutation.error) : undefined,
+    mutation.isError ? describeError(mutation.error, isOnline) : undefined,
   );
   if (!mutation.isError) {
     return null;
@@ -25,7 +34,7 @@ export default function MutationErrorBanner<Data, Variables>({
     <Banner
       tone="danger"
       icon={CircleAlert}
-      message={getErrorMessage(mutation.error)}
+      message={describeError(mutation.error, isOnline)}
       action={{
         title: 'Retry',
         onPress: () => mutation.mutate(mutation.variables),

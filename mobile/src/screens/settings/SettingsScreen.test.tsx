@@ -1,6 +1,7 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import {
   act,
+  fireEvent,
   fireEventAsync,
   screen,
   waitFor,
@@ -18,9 +19,7 @@ jest.mock('../../api/user', () => ({
   updateUser: jest.fn(),
 }));
 
-beforeEach(() => jest.clearAllMocks());
-
-async function press(text: string) {
+async function pressText(text: string) {
   await fireEventAsync.press(await screen.findByText(text));
 }
 
@@ -38,7 +37,7 @@ describe('with notifications denied', () => {
   test('the banner opens system settings', async () => {
     const device = await renderDenied();
 
-    await press(BANNER_TEXT);
+    await pressText(BANNER_TEXT);
 
     await waitFor(() => expect(device.openSystemSettings).toHaveBeenCalled());
   });
@@ -69,12 +68,34 @@ test('a change made offline is refused inline', async () => {
   expect(updateUser).not.toHaveBeenCalled();
 });
 
+test('an offline refusal stops saying offline once the network returns', async () => {
+  await renderWithApp(SettingsScreen, { isOnline: false });
+  await pressText('Send a test alert');
+
+  await act(async () => onlineManager.setOnline(true));
+
+  expect(
+    screen.getByText("That didn't go through while you were offline."),
+  ).toBeOnTheScreen();
+});
+
+test('a switch shows the requested value while it is being saved', async () => {
+  await renderWithApp(SettingsScreen);
+
+  fireEvent(screen.getByRole('switch'), 'valueChange', false);
+
+  expect(
+    screen.getByRole('switch', { name: 'Range alerts' }),
+  ).not.toBeChecked();
+  await waitFor(() => expect(updateUser).toHaveBeenCalled());
+});
+
 describe('quiet hours', () => {
   async function pickEndTime(hour: number) {
     const user = buildUser({ quietStart: '22:00', quietEnd: '07:00' });
     const { device } = await renderWithApp(SettingsScreen, { user });
-    await press('22:00 to 07:00');
-    await press('Until');
+    await pressText('22:00 to 07:00');
+    await pressText('Until');
     await act(async () =>
       device.TimePicker.mock.lastCall?.[0].onConfirm(
         new Date(2027, 0, 1, hour),
@@ -107,7 +128,7 @@ test('a test alert that reaches no device is shown as a failure', async () => {
   jest.mocked(callFunction).mockResolvedValue({ acceptedDeviceCount: 0 });
   await renderWithApp(SettingsScreen);
 
-  await press('Send a test alert');
+  await pressText('Send a test alert');
 
   expect(await screen.findByText(/couldn't be delivered/)).toBeOnTheScreen();
 });
@@ -117,7 +138,7 @@ describe('Delete my data', () => {
     const { device } = await renderWithApp(SettingsScreen);
     device.confirmAction.mockResolvedValue(false);
 
-    await press('Delete my data');
+    await pressText('Delete my data');
 
     expect(device.confirmAction).toHaveBeenCalled();
     expect(callFunction).not.toHaveBeenCalled();
@@ -129,11 +150,11 @@ describe('Delete my data', () => {
       .mockRejectedValueOnce(new Error('internal'))
       .mockResolvedValue(null);
     const { account } = await renderWithApp(SettingsScreen);
-    await press('Delete my data');
+    await pressText('Delete my data');
     await screen.findByText('Retry');
     expect(account.resetAccount).not.toHaveBeenCalled();
 
-    await press('Retry');
+    await pressText('Retry');
 
     await waitFor(() => expect(account.resetAccount).toHaveBeenCalled());
   });
