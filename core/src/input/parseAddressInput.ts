@@ -3,7 +3,7 @@ import type { Address } from '../networks';
 import { removeInvisibleCharacters } from './invisibleCharacters';
 import { isPossibleSecret } from './isPossibleSecret';
 
-export type AddressInput =
+type AddressInput =
   | { kind: 'address'; address: Address }
   | { kind: 'ens_name'; name: string }
   | { kind: 'possible_secret' }

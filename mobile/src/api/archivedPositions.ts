@@ -23,7 +23,7 @@ export type ArchiveFilter =
   { positionIds: string[] } | { fieldValues: FieldValues };
 
 /** Empty for the first page. A filter by id uses offset; a filter by field uses after. */
-export type ArchiveCursor = { offset?: number; after?: Position };
+type ArchiveCursor = { offset?: number; after?: Position };
 
 export type ArchivePage = {
   positions: Position[];

@@ -4,7 +4,7 @@ import type { Session } from './firebase';
 import { listenToDocument, type Observer } from './listeners';
 import { getUserDocument } from './paths';
 
-export type UserChanges = Partial<Omit<User, 'id' | 'createdAt'>>;
+type UserChanges = Partial<Omit<User, 'id' | 'createdAt'>>;
 
 export function listenToUser(
   session: Session,

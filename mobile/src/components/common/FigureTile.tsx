@@ -9,9 +9,6 @@ type Props = {
   columnCount?: 2 | 3;
 };
 
-/** A tile that needs more than its share of a wrapping row, as with large text, starts a new one. */
-const MIN_WIDTHS = { 2: '45%', 3: '30%' } as const;
-
 export default function FigureTile({
   label,
   value,
@@ -21,7 +18,7 @@ export default function FigureTile({
   return (
     <View
       accessible
-      style={[styles.tile, { minWidth: MIN_WIDTHS[columnCount] }]}
+      style={[styles.tile, columnCount === 2 ? styles.half : styles.third]}
     >
       <AppText variant="micro" color="textSecondary">
         {label}
@@ -41,4 +38,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     backgroundColor: colors.tile,
   },
+  half: { flexBasis: '45%' },
+  // A tile that needs more than a third, as with large text, starts a new row.
+  third: { minWidth: '30%' },
 });

@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.md,
   },
-  titles: { flex: 1, paddingHorizontal: spacing.xs },
+  titles: { flex: 1, padding: spacing.xs },
 });

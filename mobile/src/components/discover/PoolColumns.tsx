@@ -4,16 +4,22 @@ import { MAX_FONT_SCALE, sizes, spacing } from '../../theme';
 
 type Props = { identity: ReactNode; figures: ReactNode; apr: ReactNode };
 
-const IDENTITY_MIN_WIDTH = 4 * sizes.touchTarget;
+/** Between the largest standard Dynamic Type size and the first accessibility size. */
+const MAX_SINGLE_LINE_FONT_SCALE = 1.5;
+
 const APR_MIN_WIDTH = sizes.touchTarget + spacing.sm;
 
-/** The columns of the pool list. With large text, the figures wrap below the pool's name. */
+/** The columns of the pool list. At accessibility text sizes, the figures wrap below the pool's name. */
 export default function PoolColumns({ identity, figures, apr }: Props) {
   const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
     <View style={styles.columns}>
       <View
-        style={[styles.identity, { flexBasis: IDENTITY_MIN_WIDTH * scale }]}
+        style={
+          scale > MAX_SINGLE_LINE_FONT_SCALE
+            ? styles.fullWidth
+            : styles.flexible
+        }
       >
         {identity}
       </View>
@@ -35,7 +41,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  identity: { flexGrow: 1, flexShrink: 1 },
+  flexible: { flex: 1 },
+  fullWidth: { width: '100%' },
   numbers: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   number: { alignItems: 'flex-end', gap: spacing.xxs },
 });

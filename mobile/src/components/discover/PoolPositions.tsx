@@ -1,6 +1,7 @@
 import { formatCount, getPoolId, sortPositions } from '@rangebell/core';
 import { View } from 'react-native';
 import { useActivePositions } from '../../hooks/positions/useActivePositions';
+import { useWalletNames } from '../../hooks/wallets/useWalletNames';
 import AppText from '../common/AppText';
 import SectionHeader from '../common/SectionHeader';
 import PositionRow from '../positions/PositionRow';
@@ -13,6 +14,7 @@ const MAX_ROW_COUNT = 20;
 /** The user's own positions in a pool. Renders nothing without any. */
 export default function PoolPositions({ poolId, onPress }: Props) {
   const { data: activePositions = [] } = useActivePositions();
+  const walletNames = useWalletNames();
   const positions = activePositions.filter(
     position => getPoolId(position.network, position.poolAddress) === poolId,
   );
@@ -30,6 +32,7 @@ export default function PoolPositions({ poolId, onPress }: Props) {
           <PositionRow
             key={position.id}
             position={position}
+            walletName={walletNames.get(position.walletId)}
             onPress={onPress}
           />
         ))}

@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { useFolderItems } from '../../hooks/folders/useFolderItems';
 import { useFolders } from '../../hooks/folders/useFolders';
 import { useRemoveFromFolder } from '../../hooks/folders/useRemoveFromFolder';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import AppText from '../common/AppText';
 import Chip from '../common/Chip';
+import Icon from '../common/Icon';
 import ListRow from '../common/ListRow';
 import MutationErrorBanner from '../common/MutationErrorBanner';
+import { FOLDER_KIND_DETAILS } from '../folders/folderKinds';
 
 type Props = { position: Position };
 
@@ -35,16 +37,19 @@ export default function FolderChipsRow({ position }: Props) {
             {parentFolders.length === 0 && (
               <AppText color="textSecondary">None</AppText>
             )}
-            {ruleFolders.length > 0 && (
-              <AppText
-                variant="caption"
-                color="textSecondary"
-                align="right"
-                style={styles.ruleNames}
-              >
-                {ruleFolders.map(folder => folder.name).join(', ')}
-              </AppText>
-            )}
+            {ruleFolders.map(folder => (
+              <View key={folder.id} style={styles.ruleFolder}>
+                <Icon icon={FOLDER_KIND_DETAILS[folder.kind].icon} size="xs" />
+                <AppText
+                  variant="caption"
+                  color="textSecondary"
+                  numberOfLines={1}
+                  style={styles.ruleName}
+                >
+                  {folder.name}
+                </AppText>
+              </View>
+            ))}
             {manualFolders.map(folder => (
               <Chip
                 key={folder.id}
@@ -76,6 +81,13 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  ruleNames: { paddingVertical: spacing.sm },
+  ruleFolder: {
+    maxWidth: '100%',
+    minHeight: sizes.chip,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  ruleName: { flexShrink: 1 },
   error: { marginBottom: spacing.md },
 });

@@ -31,7 +31,7 @@ export default function PerformanceTiles({ position }: Props) {
   const columnCount = hasRewards ? 2 : 3;
 
   return (
-    <View style={styles.section}>
+    <View testID="performance" style={styles.section}>
       <View style={styles.tiles}>
         <FigureTile
           columnCount={columnCount}

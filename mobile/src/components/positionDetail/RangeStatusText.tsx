@@ -16,8 +16,10 @@ function describeStatus({ position, view, now }: Props): string {
       ? 'In range at any price'
       : describeEdgeDistance(view);
   }
-  const since = hasObservedStatusChange(position) ? 'since' : 'since before';
-  return `${describeEdgeDistance(view)} your range ${since} ${formatTime(position.statusChangedAt, now)}`;
+  const distance = `${describeEdgeDistance(view)} your range`;
+  return hasObservedStatusChange(position)
+    ? `${distance} since ${formatTime(position.statusChangedAt, now)}`
+    : distance;
 }
 
 export default function RangeStatusText(props: Props) {

@@ -13,7 +13,7 @@ import { useContentPadding } from '../../hooks/common/useContentPadding';
 import { useFolderPositions } from '../../hooks/positions/useFolderPositions';
 import { usePositionGroups } from '../../hooks/positions/usePositionGroups';
 import { usePositionRefresh } from '../../hooks/positions/usePositionRefresh';
-import { useWalletNames } from '../../hooks/positions/useWalletNames';
+import { useWalletNames } from '../../hooks/wallets/useWalletNames';
 import { useWallets } from '../../hooks/wallets/useWallets';
 import { usePreference } from '../../store/preferences';
 import { colors } from '../../theme';

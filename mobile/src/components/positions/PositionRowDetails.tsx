@@ -38,9 +38,19 @@ export default function PositionRowDetails({
       {walletName !== undefined && (
         <View style={styles.wallet}>
           <Icon icon={Wallet} size="xs" />
-          <AppText variant="micro" color="textSecondary" style={styles.text}>
-            {compact([walletName, updateTime]).join(' · ')}
+          <AppText
+            variant="micro"
+            color="textSecondary"
+            numberOfLines={1}
+            style={styles.text}
+          >
+            {walletName}
           </AppText>
+          {updateTime && (
+            <AppText variant="micro" color="textSecondary" style={styles.time}>
+              · {updateTime}
+            </AppText>
+          )}
         </View>
       )}
       {isStale && (
@@ -66,4 +76,5 @@ const styles = StyleSheet.create({
     gap: spacing.xxs,
   },
   text: { flexShrink: 1 },
+  time: { flexShrink: 0 },
 });

@@ -33,15 +33,11 @@ export default function WalletSheet({ wallet, onDelete, onClose }: Props) {
       onClose={onClose}
     >
       <View style={styles.addressRow}>
-        <AppText
-          variant="micro"
-          color="textSecondary"
-          monospace
-          selectable
-          style={styles.address}
-        >
-          {address}
-        </AppText>
+        <View style={styles.address}>
+          <AppText variant="micro" color="textSecondary" monospace selectable>
+            {address}
+          </AppText>
+        </View>
         <IconButton
           icon={isCopied ? Check : Copy}
           color={isCopied ? 'success' : 'textPrimary'}

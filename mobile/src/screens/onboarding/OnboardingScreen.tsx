@@ -85,5 +85,9 @@ const styles = StyleSheet.create({
   topSpacer: { flexGrow: 1 },
   bottomSpacer: { flexGrow: 2 },
   titles: { gap: spacing.sm, marginBottom: spacing.sm },
-  footer: { gap: spacing.md, paddingHorizontal: spacing.xl },
+  footer: {
+    gap: spacing.md,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.xl,
+  },
 });

@@ -1,6 +1,6 @@
 import { HOUR_MS, type Position } from '@rangebell/core';
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { deleteDoc, updateDoc } from 'firebase/firestore';
+import { deleteDoc, setDoc, updateDoc } from 'firebase/firestore';
 import { Linking } from 'react-native';
 import {
   buildFolder,
@@ -9,12 +9,17 @@ import {
   buildWallet,
   NOW,
 } from '../../../../test/fixtures';
-import { pressButton } from '../../../../test/mobile/interactions';
+import { fillField, pressButton } from '../../../../test/mobile/interactions';
 import { renderWithApp } from '../../../../test/mobile/renderWithApp';
+import { saveFolderItems } from '../../api/folderItems';
 import { fetchPriceHistory } from '../../api/priceHistories';
 import PositionDetailScreen from './PositionDetailScreen';
 
 jest.mock('../../api/priceHistories');
+jest.mock('../../api/folderItems', () => ({
+  ...jest.requireActual('../../api/folderItems'),
+  saveFolderItems: jest.fn(),
+}));
 
 const positionId = buildPosition().id;
 
@@ -166,4 +171,26 @@ test('the exchange button opens the position page', async () => {
   expect(Linking.openURL).toHaveBeenCalledWith(
     'https://app.uniswap.org/positions/v3/base/1',
   );
+});
+
+test('a position that was found out of range states no exit time', async () => {
+  await renderScreen({
+    currentTick: -195890,
+    status: 'out_of_range',
+    firstSeenAt: NOW,
+    statusChangedAt: NOW,
+  });
+  expect(screen.getByText('3.8% above your range')).toBeOnTheScreen();
+});
+
+test('a name typed in Add to folder becomes a folder that holds the position', async () => {
+  await renderScreen();
+  await pressButton('Add to folder');
+  await fillField('New folder name', 'Stables');
+  await pressButton('Create folder');
+  const [folderRef, folder] = jest.mocked(setDoc).mock.lastCall ?? [];
+  expect(folder).toMatchObject({ name: 'Stables', kind: 'manual' });
+  expect(saveFolderItems).toHaveBeenCalledWith(expect.anything(), [
+    expect.objectContaining({ folderId: folderRef?.id, positionId }),
+  ]);
 });

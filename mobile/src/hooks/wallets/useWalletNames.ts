@@ -1,6 +1,6 @@
 import { getWalletName, type Wallet } from '@rangebell/core';
 import { useMemo } from 'react';
-import { useWallets } from '../wallets/useWallets';
+import { useWallets } from './useWallets';
 
 /** Wallet names for position rows, by wallet id. Empty for a single wallet, which needs no naming. */
 export function useWalletNames(): Map<Wallet['id'], string> {
