@@ -67,13 +67,26 @@ test('deleting a wallet removes its malformed record', async () => {
   expect(await listCollectionIds(context)).not.toContain('watchRecords');
 });
 
-test('an exit is sent although the position document is malformed', async () => {
-  await getPositionsCollection(context.db, USER_ID)
-    .doc(positionId)
-    .update({ liquidity: 'NaN' });
-  context.chainReader.setTick(OUT_OF_RANGE_TICK);
+describe('a malformed position document', () => {
+  beforeEach(() =>
+    getPositionsCollection(context.db, USER_ID)
+      .doc(positionId)
+      .update({ liquidity: 'NaN' }),
+  );
 
-  await runCheckPositions(context);
+  test('does not prevent its exit alert', async () => {
+    context.chainReader.setTick(OUT_OF_RANGE_TICK);
 
-  expect(listPushTitles(context)).toEqual([EXIT_TITLE]);
+    await runCheckPositions(context);
+
+    expect(listPushTitles(context)).toEqual([EXIT_TITLE]);
+  });
+
+  test('is not deleted by a failed read', async () => {
+    context.chainReader.unreadablePositionIds.add(positionId);
+
+    await runCheckPositions(context);
+
+    expect(await listCollectionIds(context)).toContain('positions');
+  });
 });

@@ -110,28 +110,27 @@ function planStaleMark(
   };
 }
 
-/** Returns null when another of the user's wallets has stored the position from a newer block. */
+/** Returns null when the document must stay as it is. */
 export function planChange(
   diff: PositionDiff,
   stored: StoredPosition | undefined,
   observation: Observation,
 ): PositionChange | null {
   const { positionId } = diff;
+  // Another of the user's wallets has stored the position from a newer block.
   if (stored && stored.blockNumber > observation.blockNumber) {
     return null;
   }
   if (diff.kind === 'read') {
     return planRead(diff, stored, observation);
   }
+  if (diff.kind === 'unreadable') {
+    return stored ? planStaleMark(diff, stored) : null;
+  }
   if (!stored || diff.kind === 'expired') {
     return { action: 'remove', positionId };
   }
-  switch (diff.kind) {
-    case 'transferred':
-      return { action: 'remove', positionId, transferredPosition: stored };
-    case 'burned':
-      return planBurn(diff, stored, observation);
-    case 'unreadable':
-      return planStaleMark(diff, stored);
-  }
+  return diff.kind === 'burned'
+    ? planBurn(diff, stored, observation)
+    : { action: 'remove', positionId, transferredPosition: stored };
 }
