@@ -20,7 +20,6 @@ export type Reward = {
 
 /** The contracts that hold one deployment's staked NFTs. A method returns null when a contract does not answer. */
 export interface StakingAdapter {
-  earnsSwapFees: boolean;
   readStakingAddress(poolAddress: Hex): Promise<Address | null>;
   hasStake(stake: Stake): Promise<boolean | null>;
   readReward(stake: Stake): Promise<Reward | null>;

@@ -59,9 +59,6 @@ export function createGaugeAdapter(
   { protocol, rewardToken }: AerodromeDeployment,
 ): StakingAdapter {
   return {
-    // The fees of staked liquidity go to voters.
-    earnsSwapFees: false,
-
     async readStakingAddress(poolAddress) {
       const result = await snapshot.read(AERODROME_POOL.gauge, poolAddress);
       return result && result.gauge;

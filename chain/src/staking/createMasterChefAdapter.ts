@@ -31,8 +31,6 @@ export function createMasterChefAdapter(
   masterChef: Address,
 ): StakingAdapter {
   return {
-    earnsSwapFees: true,
-
     async readStakingAddress() {
       return masterChef;
     },

@@ -2,6 +2,7 @@ import {
   getAccruedFees,
   getAmountsForLiquidity,
   getFeeGrowthInside,
+  isEarningFees,
   type Address,
   type KnownPosition,
   type PositionReading,
@@ -108,7 +109,7 @@ export async function readPosition(
 ): Promise<PositionReading | null> {
   const { managerAddress, positionKey, tickLower, tickUpper, stakingAddress } =
     position;
-  const { protocol, staking } = context.getAdapters(managerAddress);
+  const { protocol } = context.getAdapters(managerAddress);
   const [pool, feeState, reward] = await Promise.all([
     context.readPool(position),
     readFeeState(protocol, position),
@@ -120,8 +121,9 @@ export async function readPosition(
 
   const { state, inside } = feeState;
   const { liquidity } = state;
-  const earningLiquidity =
-    !stakingAddress || staking?.earnsSwapFees ? liquidity : 0n;
+  const earningLiquidity = isEarningFees({ dex: pool.dex, stakingAddress })
+    ? liquidity
+    : 0n;
   return {
     positionKey,
     tickLower,

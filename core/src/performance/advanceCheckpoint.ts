@@ -1,12 +1,16 @@
 import type { PositionReading } from '../ports';
-import { getAmountsForLiquidity, getPositionStatus } from '../range';
+import {
+  getAmountsForLiquidity,
+  getPositionStatus,
+  isEarningFees,
+} from '../range';
 import type {
   Exposure,
   PerformanceCheckpoint,
   PerformanceObservation,
   PerformanceTotals,
 } from './checkpoint';
-import { getEarnedFees, getEarnedRewards, isEarningFees } from './earnings';
+import { getEarnedFees, getEarnedRewards } from './earnings';
 
 type ReadingTime = {
   time: number;

@@ -1,11 +1,6 @@
 import type { PositionReading } from '../ports';
-import { getAccruedFees } from '../range';
+import { getAccruedFees, isEarningFees } from '../range';
 import type { PerformanceObservation } from './checkpoint';
-
-/** Aerodrome pays the swap fees of staked liquidity to its voters. */
-export function isEarningFees(reading: PositionReading): boolean {
-  return reading.dex !== 'aerodrome' || reading.stakingAddress === null;
-}
 
 function getIntervalEarnings(
   liquidity: bigint,

@@ -1,7 +1,8 @@
+import type { PositionReading } from '../ports';
 import type { TickRange } from './status';
 
 /** One token's fee growth counters, all read at the same block. */
-export type FeeGrowthCounters = {
+type FeeGrowthCounters = {
   globalX128: bigint;
   lowerOutsideX128: bigint;
   upperOutsideX128: bigint;
@@ -33,4 +34,12 @@ export function getAccruedFees(
   return (
     (wrapUint256(currentInsideX128 - previousInsideX128) * liquidity) >> 128n
   );
+}
+
+/** Aerodrome pays the swap fees of staked liquidity to its voters. */
+export function isEarningFees({
+  dex,
+  stakingAddress,
+}: Pick<PositionReading, 'dex' | 'stakingAddress'>): boolean {
+  return dex !== 'aerodrome' || stakingAddress === null;
 }
