@@ -12,6 +12,7 @@ test.each([
   ['daily request limit exceeded', 'rate_limited'],
   ['too many concurrent requests', 'rate_limited'],
   ['Must be authenticated!', 'unauthorized'],
+  ['batch request limit exceeded', 'too_large'],
   ['batch too large', 'too_large'],
   ['maximum 10 calls in 1 batch', 'too_large'],
   ['exceed maximum block range: 50000', 'too_large'],

@@ -11,12 +11,12 @@ const MESSAGE_PATTERNS: [RpcErrorKind, RegExp][] = [
   ['reverted', /execution reverted/i],
   [
     'rate_limited',
-    /rate.?limit|request (rate|count|limit)|too many (concurrent )?requests|per second|compute units|quota/i,
+    /rate.?limit|(?<!batch )request (rate|count|limit)|too many (concurrent )?requests|per second|compute units|quota/i,
   ],
   ['unauthorized', /unauthorized|authenticat|invalid (api key|project id)/i],
   [
     'missing_block',
-    /(header|block).* not (be )?found|(unknown|not find|unsupported) block|block ?(is )?out ?of ?range|unfinalized|beyond current head|after last accepted|greater than latest/i,
+    /\b(header|block)\b.* not (be )?found|(unknown|not find|unsupported) block|block ?(is )?out ?of ?range|unfinalized|beyond current head|after last accepted|greater than latest/i,
   ],
   [
     'missing_block',
