@@ -1,4 +1,9 @@
-import { addressSchema, MINUTE_MS, NETWORKS, SECOND_MS } from '@rangebell/core';
+import {
+  addressSchema,
+  CHECK_PERIOD_MS,
+  NETWORKS,
+  SECOND_MS,
+} from '@rangebell/core';
 import { compact, uniq, uniqBy } from 'es-toolkit';
 import { slice, toEventSelector } from 'viem';
 import { z } from 'zod';
@@ -8,8 +13,7 @@ import { estimateBlockCount } from '../rpc/estimateBlockCount';
 import type { Log } from '../rpc/schemas';
 import { readAvailableLogs } from './readAvailableLogs';
 
-/** Three checks see each deposit. */
-const RETENTION_MS = 15 * MINUTE_MS;
+const RETENTION_MS = 3 * CHECK_PERIOD_MS;
 /** A lagging node can omit its newest logs without an error, so those blocks are read again. */
 const OVERLAP_MS = 15 * SECOND_MS;
 /** Keeps the feed within one cache value. */
@@ -32,7 +36,7 @@ const depositSchema = z.object({
   stakingAddress: addressSchema,
   blockNumber: z.int(),
 });
-export type Deposit = z.output<typeof depositSchema>;
+type Deposit = z.output<typeof depositSchema>;
 
 const feedSchema = z.object({
   lastBlockNumber: z.int(),
@@ -98,19 +102,14 @@ export async function readRecentDeposits({
     fromBlock: Math.max(oldestBlockNumber, resumeBlockNumber, 0),
     order: 'oldestFirst',
   });
-  let feed = storedFeed;
+  let { lastBlockNumber, deposits } = storedFeed;
   for await (const { logs, toBlock } of pages) {
-    const newDeposits = compact(logs.map(decodeDeposit)).reverse();
-    feed = {
-      lastBlockNumber: Math.max(feed.lastBlockNumber, toBlock),
-      deposits: pruneDeposits(
-        [...newDeposits, ...feed.deposits],
-        oldestBlockNumber,
-      ),
-    };
+    lastBlockNumber = Math.max(lastBlockNumber, toBlock);
+    deposits = compact(logs.map(decodeDeposit)).reverse().concat(deposits);
   }
-  if (feed !== storedFeed) {
-    await cache.set(cacheKey, feed);
+  deposits = pruneDeposits(deposits, oldestBlockNumber);
+  if (lastBlockNumber > storedFeed.lastBlockNumber) {
+    await cache.set(cacheKey, { lastBlockNumber, deposits });
   }
-  return feed.deposits;
+  return deposits;
 }

@@ -2,7 +2,6 @@ import type { Address } from '@rangebell/core';
 import { range, rangeRight, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { defineView, field } from '../batch/defineView';
-import { Snapshot } from '../batch/Snapshot';
 import { NFT } from '../protocols/nftViews';
 import type { ReadContext } from '../ReadContext';
 

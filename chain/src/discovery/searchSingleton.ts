@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Address } from '@rangebell/core';
+import { CHECK_PERIOD_MS, type Address } from '@rangebell/core';
 import { pad, toEventSelector } from 'viem';
 import type { Snapshot } from '../batch/Snapshot';
 import { getDeployment } from '../protocols/deployments';
@@ -12,8 +12,7 @@ import { searchOwnerIndex } from './searchOwnerIndex';
 const TRANSFER_TOPIC = toEventSelector('Transfer(address,address,uint256)');
 /** Past this many pages, the owner index is the cheaper way. */
 const MAX_LOG_PAGE_COUNT = 32;
-/** Two check periods. */
-const RECENT_TRANSFER_MS = 10 * MINUTE_MS;
+const RECENT_TRANSFER_MS = 2 * CHECK_PERIOD_MS;
 
 /** Yields the ids of NFTs that were sent to owner, newest first. */
 async function* searchTransferLogs(

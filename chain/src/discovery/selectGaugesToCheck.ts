@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, type Address } from '@rangebell/core';
+import { CHECK_PERIOD_MS, HOUR_MS, type Address } from '@rangebell/core';
 import {
   chunk,
   differenceBy,
@@ -13,7 +13,6 @@ import { readRecentDeposits } from './readRecentDeposits';
 import type { Registry } from './registries';
 
 const MAX_GAUGE_LIST_AGE_MS = HOUR_MS;
-const CHECK_PERIOD_MS = 5 * MINUTE_MS;
 /** Wallet and gauge pairs that one check sweeps: five eth_calls. */
 const MAX_SWEEP_PAIR_COUNT = 12_000;
 
