@@ -11,7 +11,7 @@ import type { StakingAdapter } from './staking/StakingAdapter';
 import type { TokenReader } from './tokens/createTokenReader';
 
 /** State and settings that outlive one read. */
-export type ReaderState = {
+type ReaderState = {
   cache: JsonCache;
   readToken: TokenReader;
   sweepTimeoutMs: number;

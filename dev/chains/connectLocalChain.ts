@@ -60,7 +60,6 @@ export function connectLocalChain(network: NetworkId, url: string) {
     setTime: bindClient(blocks.setTime),
     advanceTime: bindClient(blocks.advanceTime),
     freezeClock: bindClient(blocks.freezeClock),
-    mineBlocks: bindClient(blocks.mineBlocks),
     skipBlocks: bindClient(skipBlocks),
     takeSnapshot: bindClient(blocks.takeSnapshot),
   };

@@ -3,7 +3,7 @@ import type { RpcLog } from 'viem';
 import type { Transaction } from '../node/client';
 import type { LocalPool, LocalPosition, MintRequest } from '../types';
 
-export type Slot0 = [sqrtPriceX96: bigint, tick: number];
+type Slot0 = [sqrtPriceX96: bigint, tick: number];
 
 export type SwapRequest = {
   zeroForOne: boolean;

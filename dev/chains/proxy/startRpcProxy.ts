@@ -6,7 +6,6 @@ import {
 } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
-import { delay } from 'es-toolkit';
 import { answerCall } from './answerCall';
 import type {
   HttpAnswer,
@@ -16,12 +15,11 @@ import type {
 } from './types';
 
 function createStats(): RpcProxyStats {
-  return { requestCount: 0, callCount: 0, callCountByMethod: {}, byteCount: 0 };
+  return { requestCount: 0, callCountByMethod: {}, byteCount: 0 };
 }
 
 function countRequest(stats: RpcProxyStats, calls: RpcCall[]) {
   stats.requestCount += 1;
-  stats.callCount += calls.length;
   for (const { method } of calls) {
     stats.callCountByMethod[method] =
       (stats.callCountByMethod[method] ?? 0) + 1;
@@ -63,7 +61,7 @@ async function answerRequest(
   return { status: 200, body: Array.isArray(payload) ? answers : answers[0] };
 }
 
-/** Starts a loopback proxy that counts traffic and adds a provider's latency, limits and faults to a node. */
+/** Starts a loopback proxy that counts traffic and adds a provider's limits and faults to a node. */
 export async function startRpcProxy(
   nodeUrl: string,
   initialOptions: RpcProxyOptions = {},
@@ -84,7 +82,6 @@ export async function startRpcProxy(
     const answer =
       options.interceptRequest?.(calls) ??
       (await answerRequest(nodeUrl, payload, stats.requestCount, options));
-    await delay(options.latencyMs ?? 0);
     if (answer === 'disconnect') {
       response.destroy();
     } else if (answer !== 'hang') {

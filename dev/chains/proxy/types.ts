@@ -12,7 +12,6 @@ export type HttpAnswer = { status: number; body: unknown };
 
 /** The limits and faults of a provider. All are off by default. */
 export type RpcProxyOptions = {
-  latencyMs?: number;
   /** The widest eth_getLogs range. 0 refuses every log query. */
   maxLogBlocks?: number;
   /** The gas available to an eth_call. */
@@ -32,7 +31,6 @@ export type RpcProxyStats = {
   /** HTTP requests, refused ones included. */
   requestCount: number;
   /** JSON-RPC calls. A batch is one request with several calls. */
-  callCount: number;
   callCountByMethod: Record<string, number>;
   /** Request and response bodies together. */
   byteCount: number;
