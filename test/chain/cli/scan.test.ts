@@ -6,7 +6,7 @@ import { deriveAddress, type LocalPosition } from '../../../dev/chains';
 import {
   startReaderFixture,
   type ReaderFixture,
-} from '../discovery/readerFixture';
+} from '../support/readerFixture';
 
 let fixture: ReaderFixture;
 let position: LocalPosition;

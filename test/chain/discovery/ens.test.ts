@@ -1,13 +1,9 @@
 import {
-  createChainReader,
-  createMemoryChainCache,
-  createRpcClients,
-} from '@rangebell/chain';
-import {
   deriveAddress,
   startLocalChain,
   type LocalChain,
 } from '../../../dev/chains';
+import { createLocalReader } from '../support/createLocalReader';
 
 const ALICE = deriveAddress('alice');
 
@@ -20,11 +16,7 @@ beforeAll(async () => {
 afterAll(() => chain.stop());
 
 function resolveEnsName(name: string, urls = [chain.url]) {
-  const rpcClients = createRpcClients({ ethereum: urls });
-  return createChainReader({
-    rpcClients,
-    cache: createMemoryChainCache(),
-  }).resolveEnsName(name);
+  return createLocalReader({ ethereum: urls }).resolveEnsName(name);
 }
 
 test('resolves a name in any letter case', async () => {

@@ -12,7 +12,7 @@ import {
   toRef,
   type ReaderFixture,
   type TestWallet,
-} from './readerFixture';
+} from '../support/readerFixture';
 
 /** With this many wallets and gauges, the rotating sweep needs three checks. */
 const OTHER_WALLETS = range(299).map(index => ({
@@ -158,6 +158,7 @@ test('a rebuild keeps the gauges of a factory that does not answer', async () =>
   await fixture.chain.skipBlocks(54_000);
   const restoreChain = await fixture.chain.takeSnapshot();
   await fixture.chain.client.setCode({ address: factory, bytecode: '0xfe' });
+  await wallet.check();
 
   const { unreadable } = await wallet.read().finally(restoreChain);
 

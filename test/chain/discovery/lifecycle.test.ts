@@ -6,7 +6,7 @@ import {
   toRef,
   type ReaderFixture,
   type TestWallet,
-} from './readerFixture';
+} from '../support/readerFixture';
 
 const { deployments } = NETWORKS.base;
 

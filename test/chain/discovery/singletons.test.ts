@@ -8,7 +8,7 @@ import {
   toRef,
   type ReaderFixture,
   type TestWallet,
-} from './readerFixture';
+} from '../support/readerFixture';
 
 /** The storage slot of nextTokenId in Uniswap's PositionManager. */
 const NEXT_TOKEN_ID_SLOT = 8;

@@ -5,7 +5,7 @@ import {
   toRef,
   type ReaderFixture,
   type TestWallet,
-} from './readerFixture';
+} from '../support/readerFixture';
 
 let fixture: ReaderFixture;
 

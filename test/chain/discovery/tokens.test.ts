@@ -3,7 +3,7 @@ import {
   startReaderFixture,
   type ReaderFixture,
   type TestWallet,
-} from './readerFixture';
+} from '../support/readerFixture';
 
 let fixture: ReaderFixture;
 

@@ -11,7 +11,7 @@ import {
   toRef,
   type ReaderFixture,
   type TestWallet,
-} from '../discovery/readerFixture';
+} from '../support/readerFixture';
 
 /** The INVALID opcode, which consumes all the gas of a call. */
 const OUT_OF_GAS_CODE = '0xfe';

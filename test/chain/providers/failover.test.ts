@@ -7,11 +7,11 @@ import {
   type RpcProxy,
   type RpcProxyOptions,
 } from '../../../dev/chains';
+import { createLocalReader } from '../support/createLocalReader';
 import {
-  FAST_RETRIES,
   startReaderFixture,
   type ReaderFixture,
-} from '../discovery/readerFixture';
+} from '../support/readerFixture';
 
 const API_KEY = 'secret-api-key';
 
@@ -55,9 +55,7 @@ beforeAll(async () => {
 afterAll(() => Promise.all([faultyProxy.stop(), fixture.stop()]));
 
 function scanWallet(urls: string[], signal?: AbortSignal) {
-  const reader = fixture.createReader({
-    rpcClients: createRpcClients({ base: urls }, FAST_RETRIES),
-  });
+  const reader = createLocalReader({ base: urls });
   return reader.readWallet('base', { owner, knownPositions: [] }, { signal });
 }
 

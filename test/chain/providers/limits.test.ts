@@ -4,7 +4,7 @@ import type { RpcCall, RpcProxyOptions } from '../../../dev/chains';
 import {
   startReaderFixture,
   type ReaderFixture,
-} from '../discovery/readerFixture';
+} from '../support/readerFixture';
 
 const PROTOCOLS = uniq(
   NETWORKS.base.deployments.map(({ protocol }) => protocol),

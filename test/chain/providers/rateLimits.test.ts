@@ -7,7 +7,7 @@ import {
   toRef,
   type ReaderFixture,
   type TestWallet,
-} from '../discovery/readerFixture';
+} from '../support/readerFixture';
 
 let fixture: ReaderFixture;
 let wallet: TestWallet;

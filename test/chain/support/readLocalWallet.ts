@@ -1,8 +1,3 @@
-import {
-  createChainReader,
-  createMemoryChainCache,
-  createRpcClients,
-} from '@rangebell/chain';
 import type {
   Address,
   PositionReading,
@@ -11,16 +6,14 @@ import type {
 } from '@rangebell/core';
 import { invariant } from 'es-toolkit';
 import type { LocalChain, LocalPosition } from '../../../dev/chains';
+import { createLocalReader } from './createLocalReader';
 
 /** Scans a wallet from scratch with the production reader. */
 export function readLocalWallet(
   { network, url }: LocalChain,
   owner: Address,
 ): Promise<WalletReading> {
-  const reader = createChainReader({
-    rpcClients: createRpcClients({ [network]: [url] }),
-    cache: createMemoryChainCache(),
-  });
+  const reader = createLocalReader({ [network]: [url] });
   return reader.readWallet(network, { owner, knownPositions: [] });
 }
 

@@ -1,8 +1,3 @@
-import {
-  createChainReader,
-  createMemoryChainCache,
-  createRpcClients,
-} from '@rangebell/chain';
 import type {
   Address,
   KnownPosition,
@@ -15,16 +10,13 @@ import {
   startRpcProxy,
   type LocalPool,
 } from '../../../dev/chains';
-
-export const FAST_RETRIES = { firstBackoffMs: 1 };
+import { createLocalReader, type ReaderOptions } from './createLocalReader';
 
 const MINT_REQUEST = {
   tickLower: -1200,
   tickUpper: 1200,
   liquidity: 10n ** 15n,
 };
-
-type ReaderOptions = Partial<Parameters<typeof createChainReader>[0]>;
 
 export function toRef({
   managerAddress,
@@ -40,11 +32,7 @@ export async function startReaderFixture(protocols?: Protocol[]) {
   let walletCount = 0;
 
   function createReader(options: ReaderOptions = {}) {
-    return createChainReader({
-      rpcClients: createRpcClients({ base: [proxy.url] }, FAST_RETRIES),
-      cache: createMemoryChainCache(),
-      ...options,
-    });
+    return createLocalReader({ base: [proxy.url] }, options);
   }
 
   function createWallet(reader = createReader()) {
