@@ -3,16 +3,19 @@ import {
   MAX_WIDGET_ROWS,
   type FolderItem,
   type Position,
+  type Wallet,
 } from '@rangebell/core';
 import { chunk } from 'es-toolkit';
 import {
   FieldPath,
+  Filter,
   type Firestore,
   type Query,
 } from 'firebase-admin/firestore';
 import { getFolderItemsCollection } from './folderItems';
 import { getPositionsCollection } from './positions';
 import { splitInFilter } from './queryByValues';
+import { getWalletsCollection } from './wallets';
 
 /** Firestore multiplies the lengths of a query's "in" filters and allows this product. */
 const MAX_DISJUNCTIONS = 30;
@@ -110,4 +113,19 @@ export function listFolderItemsByPosition(
 ): Promise<FolderItem[]> {
   const query = getFolderItemsQuery(db, userId, folderId);
   return runQueries(splitInFilter(query, 'positionId', positionIds));
+}
+
+/** Returns the wallets that a network's check may have skipped or failed to read. */
+export function listUncheckedWallets(
+  db: Firestore,
+  userId: string,
+): Promise<Wallet[]> {
+  return runQuery(
+    getWalletsCollection(db, userId).where(
+      Filter.or(
+        Filter.where('throttled', '==', true),
+        Filter.where('scanState', 'in', ['pending', 'scanning', 'failed']),
+      ),
+    ),
+  );
 }

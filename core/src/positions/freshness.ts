@@ -26,12 +26,19 @@ export function getNetworkCheckedAt(
   return check ? Math.min(check.checkedAt, check.blockTime) : 0;
 }
 
+/** A network's check says nothing about a wallet that it skipped or could not read. */
+function isMissedByCheck(wallet: Wallet, network: NetworkId): boolean {
+  const scan = wallet.networkScans[network];
+  return wallet.throttled || (scan !== undefined && scan.state !== 'done');
+}
+
 /** Checks rewrite no unchanged position, so a status can be newer than its figures. */
 export function getStatusCheckedAt(
   position: Pick<Position, 'network' | 'updatedAt' | 'stale'>,
   checks: readonly NetworkCheck[],
+  wallet?: Wallet,
 ): number {
-  return position.stale
+  return position.stale || (wallet && isMissedByCheck(wallet, position.network))
     ? position.updatedAt
     : Math.max(
         position.updatedAt,

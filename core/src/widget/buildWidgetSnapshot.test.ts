@@ -1,5 +1,10 @@
 import { range } from 'es-toolkit';
-import { buildFolder, buildPosition, NOW } from '../../../test/fixtures';
+import {
+  buildFolder,
+  buildPosition,
+  buildWallet,
+  NOW,
+} from '../../../test/fixtures';
 import type { Folder, NetworkCheck } from '../documents';
 import { HOUR_MS, MINUTE_MS } from '../durations';
 import type { NetworkId } from '../networks';
@@ -162,6 +167,38 @@ describe('age', () => {
     });
 
     expect(checkedAt).toBe(NOW);
+  });
+
+  const failedScan = {
+    state: 'unreachable',
+    positionCount: 1,
+    missingCount: 0,
+  } as const;
+
+  it.each([
+    ['is throttled', { throttled: true }],
+    ['could not be read', { networkScans: { base: failedScan } }],
+  ])(
+    "is that of the position's last read when its wallet %s",
+    (_, overrides) => {
+      const { checkedAt } = buildSnapshot(null, {
+        positions: [inRange],
+        networkChecks,
+        wallets: [buildWallet(overrides)],
+      });
+
+      expect(checkedAt).toBe(inRange.updatedAt);
+    },
+  );
+
+  it("ignores the wallet's failure on another network", () => {
+    const { checkedAt } = buildSnapshot(null, {
+      positions: [inRange],
+      networkChecks,
+      wallets: [buildWallet({ networkScans: { polygon: failedScan } })],
+    });
+
+    expect(checkedAt).toBe(NOW + 3 * HOUR_MS);
   });
 
   it('is unknown with no position and no check', () => {

@@ -1,4 +1,4 @@
-import { minBy, partition } from 'es-toolkit';
+import { keyBy, minBy, partition } from 'es-toolkit';
 import { getSafePairName, STATUS_LABELS } from '../display';
 import {
   ALL_FOLDER_ID,
@@ -6,6 +6,7 @@ import {
   type FolderItem,
   type NetworkCheck,
   type Position,
+  type Wallet,
 } from '../documents';
 import { getFolderPositions, isClosedFolder } from '../folders';
 import { getFolderLink } from '../links';
@@ -25,6 +26,8 @@ export type WidgetSource = {
   positions: readonly Position[];
   items: readonly FolderItem[];
   networkChecks: readonly NetworkCheck[];
+  /** May omit wallets that are fully scanned and not throttled. */
+  wallets?: readonly Wallet[];
   /** The number of closed positions that exist but are not in positions. */
   unloadedClosedCount?: number;
 };
@@ -42,10 +45,13 @@ function buildRow(position: Position): WidgetRow {
 function listCheckTimes(
   folder: Folder | null,
   members: readonly Position[],
-  networkChecks: readonly NetworkCheck[],
+  { networkChecks, wallets = [] }: WidgetSource,
 ): number[] {
   if (members.length > 0) {
-    return members.map(member => getStatusCheckedAt(member, networkChecks));
+    const walletsById = keyBy(wallets, wallet => wallet.id);
+    return members.map(member =>
+      getStatusCheckedAt(member, networkChecks, walletsById[member.walletId]),
+    );
   }
   // An empty folder, such as "Out of range", depends on every network that could fill it.
   return networkChecks
@@ -59,8 +65,9 @@ function listCheckTimes(
 /** The app and the server both call this. A null folder is the built-in "All" list. */
 export function buildWidgetSnapshot(
   folder: Folder | null,
-  { positions, items, networkChecks, unloadedClosedCount = 0 }: WidgetSource,
+  source: WidgetSource,
 ): WidgetSnapshot {
+  const { positions, items, unloadedClosedCount = 0 } = source;
   const folderId = folder?.id ?? ALL_FOLDER_ID;
   const showsClosed = isClosedFolder(folder);
   const members = getFolderPositions(folder, positions, items).filter(
@@ -70,7 +77,7 @@ export function buildWidgetSnapshot(
     members,
     position => position.status === 'out_of_range',
   );
-  const checkTimes = listCheckTimes(folder, members, networkChecks);
+  const checkTimes = listCheckTimes(folder, members, source);
   const checkedAt = minBy(checkTimes, checkTime => checkTime) ?? null;
   return {
     folderId,

@@ -5,8 +5,15 @@ import {
   type NetworkCheck,
 } from '@rangebell/core';
 import { getNetworkCheckRef } from '../../../backend/src/db/networkChecks';
+import { getWalletRef } from '../../../backend/src/db/wallets';
 import { readWidgetSnapshot } from '../../../backend/src/services/widget/readWidgetSnapshot';
-import { buildFolder, NOW, USER_ID, WALLET_ADDRESS } from '../../fixtures';
+import {
+  buildFolder,
+  buildWallet,
+  NOW,
+  USER_ID,
+  WALLET_ADDRESS,
+} from '../../fixtures';
 import { createTestContext } from '../support';
 import { buildPositions, saveFolder, savePositions } from './support';
 
@@ -81,8 +88,42 @@ describe('equals the snapshot built from every document', () => {
   });
 });
 
+describe('the check time', () => {
+  const folder = buildFolder({
+    id: 'base',
+    kind: 'by_network',
+    ruleValue: 'base',
+  });
+  const walletRef = getWalletRef(context.db, buildWallet());
+
+  beforeAll(() => saveFolder(context, folder, []));
+  afterEach(() => walletRef.delete());
+
+  it.each([
+    ['healthy', {}, baseCheck.checkedAt],
+    ['throttled', { throttled: true }, NOW],
+    [
+      'failed',
+      {
+        scanState: 'failed',
+        networkScans: {
+          base: { state: 'unreachable', positionCount: 1, missingCount: 0 },
+        },
+      },
+      NOW,
+    ],
+  ] as const)('reflects a %s wallet', async (_, overrides, expectedTime) => {
+    await walletRef.set(buildWallet(overrides));
+
+    const snapshot = await readWidgetSnapshot(context, USER_ID, folder.id);
+
+    expect(snapshot?.checkedAt).toBe(expectedTime);
+  });
+});
+
 describe('document reads', () => {
-  const CHECK_READS = 1;
+  /** The Base check and the query for unchecked wallets. */
+  const CHECK_READS = 2;
   const FOLDER_READS = 1;
 
   it('cover only the open positions for All', async () => {
@@ -122,6 +163,6 @@ describe('document reads', () => {
     });
     await saveFolder(context, folder, []);
 
-    expect(await countReads(folder.id)).toBeLessThanOrEqual(15);
+    expect(await countReads(folder.id)).toBeLessThanOrEqual(16);
   });
 });

@@ -17,6 +17,7 @@ import {
   listOpenPositions,
   listOpenPositionsById,
   listOpenPositionsByRule,
+  listUncheckedWallets,
 } from '../../db/widgetQueries';
 
 /** Reads no position that the folder's widget would omit. */
@@ -66,6 +67,7 @@ export async function readWidgetSnapshot(
   }
   // Checks are read first, so that no status is older than the time shown with it.
   const networkChecks = await listNetworkChecks(db);
+  const wallets = await listUncheckedWallets(db, userId);
   const contents = await readFolderContents(db, userId, folder);
-  return buildWidgetSnapshot(folder, { ...contents, networkChecks });
+  return buildWidgetSnapshot(folder, { ...contents, networkChecks, wallets });
 }

@@ -8,6 +8,7 @@ import { useFolderItems } from '../folders/useFolderItems';
 import { useFolders } from '../folders/useFolders';
 import { useActivePositions } from '../positions/useActivePositions';
 import { useNetworkChecks } from '../positions/useNetworkChecks';
+import { useWallets } from '../wallets/useWallets';
 
 /** Only a folder of closed positions shows archived ones. */
 function useWidgetArchive() {
@@ -25,6 +26,7 @@ export function useWidgetSource(): WidgetSource | null {
   const { data: positions, isFetching, isError } = useActivePositions();
   const { data: items } = useFolderItems();
   const { data: networkChecks } = useNetworkChecks();
+  const { data: wallets } = useWallets();
   const { data: archive } = useWidgetArchive();
   const isCurrent = !isFetching && !isError;
 
@@ -37,6 +39,7 @@ export function useWidgetSource(): WidgetSource | null {
       unloadedClosedCount: archive?.unloadedCount,
       items,
       networkChecks: networkChecks ?? [],
+      wallets,
     };
-  }, [isCurrent, positions, items, networkChecks, archive]);
+  }, [isCurrent, positions, items, networkChecks, wallets, archive]);
 }
