@@ -12,7 +12,10 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { getFunctions } from 'firebase-admin/functions';
 import { setGlobalOptions } from 'firebase-functions/options';
-import { createPushSender } from './platform/createPushSender';
+import {
+  APNS_SETTING_NAMES,
+  createPushSender,
+} from './platform/createPushSender';
 import type { BackendContext } from './src/context';
 import { createFunctions } from './src/createFunctions';
 import { createFirestoreChainCache } from './src/db/chainCache';
@@ -20,7 +23,7 @@ import { createCloudTaskQueue } from './src/taskQueue';
 
 initializeApp();
 setGlobalOptions({
-  secrets: [...NETWORK_IDS.map(getRpcUrlVariable), 'APNS_KEY'],
+  secrets: [...NETWORK_IDS.map(getRpcUrlVariable), ...APNS_SETTING_NAMES],
 });
 
 const getContext = once((): BackendContext => {

@@ -20,6 +20,8 @@ const apnsSettingsSchema = z.object({
   APNS_ENVIRONMENT: z.enum(['production', 'sandbox']).default('production'),
 });
 
+export const APNS_SETTING_NAMES = apnsSettingsSchema.keyof().options;
+
 /** With incomplete APNs settings every send fails, and tracking keeps working. */
 export function createPushSender(environment: NodeJS.ProcessEnv): PushSender {
   const { data: settings, error } = apnsSettingsSchema.safeParse(environment);
