@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '@rangebell/core';
+import { CHECK_PERIOD_MS, DAY_MS, MINUTE_MS } from '@rangebell/core';
 import { FUNCTIONS_URL } from './settings';
 
 export const JOB_NAMES = [
@@ -10,7 +10,7 @@ export const JOB_NAMES = [
 export type JobName = (typeof JOB_NAMES)[number];
 
 export const JOB_INTERVALS_MS: Record<JobName, number> = {
-  checkPositions: 5 * MINUTE_MS,
+  checkPositions: CHECK_PERIOD_MS,
   watchPools: MINUTE_MS,
   refreshPools: 15 * MINUTE_MS,
   reviewAccounts: DAY_MS,

@@ -9,6 +9,8 @@ export const CHROMIUM_LAUNCH_OPTIONS: LaunchOptions = {
     '--disable-component-update',
     '--disable-sync',
     '--disable-quic',
+    // The Firestore SDK probes a Google host when its connection fails.
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
   ],
 };
 
