@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 import {
+  buildPositions,
   completeOnboarding,
   db,
   dragBy,
@@ -8,9 +9,9 @@ import {
   findSeriousViolations,
   openTab,
   saveFolder,
+  savePositions,
   test,
 } from './support';
-import { buildPositions, savePositions } from './support/positions';
 
 async function startOnFolders(page: Page): Promise<string> {
   const userId = await completeOnboarding(page);
@@ -122,4 +123,30 @@ test('deleting a folder keeps its positions', async ({ page }) => {
   await expect(page.getByText('No folders yet')).toBeVisible();
   await openTab(page, 'Positions');
   await expect(page.getByTestId('position-row')).toHaveCount(3);
+});
+
+test.describe('a tap outside a sheet with a typed name', () => {
+  test.beforeEach(async ({ page }) => {
+    await startOnFolders(page);
+    await page.getByRole('button', { name: 'New folder' }).click();
+    await page.getByLabel('Folder name').click();
+    await page.getByLabel('Folder name').fill('Stables');
+    await page
+      .getByRole('button', { name: 'Close' })
+      .click({ position: { x: 100, y: 100 } });
+  });
+
+  test('keeps the name on Cancel', async ({ page }) => {
+    await page.getByRole('button', { name: 'Cancel' }).click();
+    await page.getByRole('button', { name: 'Create folder' }).click();
+
+    await expect(page.getByTestId('folder-row')).toContainText('Stables');
+  });
+
+  test('drops the name on Discard', async ({ page }) => {
+    await page.getByRole('button', { name: 'Discard' }).click();
+    await page.getByRole('button', { name: 'New folder' }).click();
+
+    await expect(page.getByLabel('Folder name')).toBeEmpty();
+  });
 });

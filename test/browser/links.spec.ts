@@ -10,9 +10,9 @@ import {
   expect,
   openTab,
   saveFolder,
+  savePositions,
   test,
 } from './support';
-import { savePositions } from './support/positions';
 
 const position = buildPosition();
 

@@ -1,11 +1,15 @@
 import type { Page } from '@playwright/test';
 import { APP_URL } from '../../dev/stack/settings';
-import { dragBy, expect, saveFolder, setAirplaneMode, test } from './support';
 import {
   buildPositions,
+  dragBy,
+  expect,
+  saveFolder,
   savePositions,
+  setAirplaneMode,
   startWithPositions,
-} from './support/positions';
+  test,
+} from './support';
 
 const LAST_UPDATED_PATTERN = /Last updated \d\d:\d\d/;
 

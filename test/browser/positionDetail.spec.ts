@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
-import type { Position } from '@rangebell/core';
+import { getPoolId, HOUR_MS, type Position } from '@rangebell/core';
 import { getPositionsCollection } from '../../backend/src/db/positions';
-import { STARTER_WALLET } from '../../dev/chains';
+import { appendPricePoints } from '../../backend/src/db/priceHistories';
+import { deriveAddress, STARTER_WALLET } from '../../dev/chains';
 import {
   buildPositions,
   db,
@@ -17,6 +18,13 @@ import {
 
 /** React Native's font scale at the largest standard Dynamic Type size. */
 const LARGEST_STANDARD_FONT_SCALE = 1.353;
+
+const PERFORMANCE = {
+  feeApr: 0.316,
+  rewardApr: null,
+  timeInRangeRatio: 0.94,
+  versusHoldingUsd: -212,
+};
 
 async function openPosition(page: Page, overrides: Partial<Position> = {}) {
   const [position] = buildPositions([overrides]);
@@ -47,6 +55,44 @@ test('a position on chain shows its bounds and chart, and remembers a flip', asy
   await expect(page.getByText('Min 0.00033346')).toBeVisible();
 });
 
+test('the chart leaves a gap for hours without a price', async ({ page }) => {
+  const poolAddress = deriveAddress('pool with a gap');
+  const currentHour = Math.floor(Date.now() / HOUR_MS);
+  const points = [12, 11, 10, 2, 1, 0].map(ageHours => ({
+    time: (currentHour - ageHours) * HOUR_MS,
+    tick: -197000 + 10 * ageHours,
+  }));
+  await appendPricePoints(
+    db,
+    new Map([[getPoolId('base', poolAddress), points]]),
+    Date.now(),
+  );
+
+  await openPosition(page, { network: 'base', poolAddress });
+
+  // Each segment of an SVG path starts with a move command.
+  await expect(page.getByTestId('price-line')).toHaveAttribute(
+    'd',
+    /^M[^M]+M[^M]+$/,
+  );
+});
+
+test('the performance figures replace their dashes once there is history', async ({
+  page,
+}) => {
+  const { positionRef } = await openPosition(page);
+  const section = page.getByTestId('performance');
+  await expect(section).toHaveText(
+    /^Fee APR—Time in range—Against holding—Since tracking began .* Not enough history yet\.$/,
+  );
+
+  await positionRef.update({ performance: PERFORMANCE });
+
+  await expect(section).toHaveText(
+    /^Fee APR31\.6%Time in range94\.0%Against holding−\$212Since tracking began on [^.]+$/,
+  );
+});
+
 test('the alert switch and folder membership are saved', async ({ page }) => {
   const { userId, positionRef } = await openPosition(page);
   await saveFolder(userId, { name: 'Majors' });
@@ -71,12 +117,7 @@ test('huge fees and the performance figures stay whole at the largest text size'
     token0Symbol: 'WWMEGALONGWW',
     feesUncollected0: '123456789012.345678',
     feesUncollected1: '987654.321',
-    performance: {
-      feeApr: 0.316,
-      rewardApr: null,
-      timeInRangeRatio: 0.94,
-      versusHoldingUsd: -212,
-    },
+    performance: PERFORMANCE,
   });
   // The browser has no Dynamic Type. A narrower viewport gives text the same share of the width.
   await page.setViewportSize({

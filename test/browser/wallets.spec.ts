@@ -10,12 +10,12 @@ import {
   dragBy,
   expect,
   findSeriousViolations,
+  getPositionRow,
   openTab,
   startWithWallet,
   submitWalletForm,
   test,
 } from './support';
-import { getPositionRow } from './support/positions';
 
 async function countDocuments(collectionPath: string) {
   return (await db.collection(collectionPath).get()).size;
