@@ -1,4 +1,4 @@
-import { useNow } from '../../../mobile/src/hooks/positions/useNow';
+import { useNow } from '../../../mobile/src/hooks/common/useNow';
 import CountPreview from './CountPreview';
 import ListPreview from './ListPreview';
 import MessagePreview from './MessagePreview';
