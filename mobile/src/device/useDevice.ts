@@ -1,5 +1,5 @@
 import { createContext } from 'react';
-import { useRequiredContext } from '../utils/useRequiredContext';
+import { useRequiredContext } from '../hooks/common/useRequiredContext';
 import type { DeviceServices } from './DeviceServices';
 
 export const DeviceContext = createContext<DeviceServices | null>(null);

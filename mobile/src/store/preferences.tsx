@@ -10,7 +10,7 @@ import {
 } from 'react';
 import { z } from 'zod';
 import { useDevice, type KeyValueStorage } from '../device';
-import { useRequiredContext } from '../utils/useRequiredContext';
+import { useRequiredContext } from '../hooks/common/useRequiredContext';
 import { readStoredJson, STORAGE_KEYS } from './storage';
 
 /** Settings that stay on this phone. A missing or invalid value takes its default. */

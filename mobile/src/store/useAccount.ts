@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 import type { Session } from '../api/firebase';
-import { useRequiredContext } from '../utils/useRequiredContext';
+import { useRequiredContext } from '../hooks/common/useRequiredContext';
 
 export type Account = {
   userId: string;

@@ -15,7 +15,7 @@ import ErrorText from './ErrorText';
 import Icon from './Icon';
 import { SheetContext } from './SheetContext';
 
-type Props = Omit<TextInputProps, 'style'> & {
+type Props = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
   /** Read by VoiceOver, and the default placeholder. */
   label: string;
   errorMessage?: string;
@@ -32,8 +32,6 @@ export default function TextField({
   icon,
   trailing,
   monospace,
-  onFocus,
-  onBlur,
   ...inputProps
 }: Props) {
   const [isFocused, setIsFocused] = useState(false);
@@ -60,14 +58,8 @@ export default function TextField({
           keyboardAppearance="dark"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
-          onFocus={event => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={event => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           style={[styles.input, monospace && styles.monospace]}
         />
         {trailing}

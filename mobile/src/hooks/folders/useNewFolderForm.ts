@@ -10,9 +10,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { getErrorMessage } from '../../api/errors';
 import { createFolderId, saveFolder } from '../../api/folders';
+import { getRuleOptions, type RuleOption } from '../../utils/ruleOptions';
 import { useAccountMutation } from '../common/useAccountMutation';
 import { useWallets } from '../wallets/useWallets';
-import { getRuleOptions, type RuleOption } from './getRuleOptions';
 import { useFolders } from './useFolders';
 
 const formSchema = folderSchema

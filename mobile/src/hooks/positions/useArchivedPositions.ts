@@ -11,10 +11,10 @@ import {
   fetchArchivePage,
 } from '../../api/archivedPositions';
 import { useAccount } from '../../store/useAccount';
+import { getArchiveFilter } from '../../utils/getArchiveFilter';
 import { countStoredPositions } from '../../utils/walletScans';
 import { useFolderItems } from '../folders/useFolderItems';
 import { useWallets } from '../wallets/useWallets';
-import { getArchiveFilter } from './getArchiveFilter';
 import { useActivePositions } from './useActivePositions';
 
 const ARCHIVE_QUERY_KEY = ['archivedPositions'];

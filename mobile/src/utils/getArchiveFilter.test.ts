@@ -1,5 +1,5 @@
 import { planFolderAdditions } from '@rangebell/core';
-import { buildFolder, buildPosition } from '../../../../test/fixtures';
+import { buildFolder, buildPosition } from '../../../test/fixtures';
 import { getArchiveFilter } from './getArchiveFilter';
 
 test.each([

@@ -12,6 +12,16 @@ import {
 
 export type RuleOption = { value: string; label: string };
 
+export const NETWORK_OPTIONS = NETWORK_IDS.map(value => ({
+  value,
+  label: NETWORKS[value].name,
+}));
+
+export const DEX_OPTIONS = DEX_IDS.map(value => ({
+  value,
+  label: DEX_NAMES[value],
+}));
+
 const STATUSES_BY_URGENCY: PositionStatus[] = [
   'out_of_range',
   'in_range',
@@ -32,9 +42,9 @@ export function getRuleOptions(
         label: STATUS_LABELS[value],
       }));
     case 'by_network':
-      return NETWORK_IDS.map(value => ({ value, label: NETWORKS[value].name }));
+      return NETWORK_OPTIONS;
     case 'by_dex':
-      return DEX_IDS.map(value => ({ value, label: DEX_NAMES[value] }));
+      return DEX_OPTIONS;
     case 'by_wallet':
       return wallets.map(wallet => ({
         value: wallet.address,

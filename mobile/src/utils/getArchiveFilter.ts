@@ -7,7 +7,7 @@ import {
   type Position,
 } from '@rangebell/core';
 import { difference } from 'es-toolkit';
-import type { ArchiveFilter } from '../../api/archivedPositions';
+import type { ArchiveFilter } from '../api/archivedPositions';
 
 /** Selects a folder's archived positions. A null folder is "All". */
 export function getArchiveFilter(
