@@ -36,6 +36,8 @@ export type TokenKind = 'stablecoin' | 'bitcoin' | 'ether' | 'native' | 'other';
 
 export type ListedToken = Token & { decimals: number; kind: TokenKind };
 
+export type FeeTier = { feePips: number; tickSpacing: number };
+
 type BaseDeployment = {
   positionManager: Address;
   /** Lower bound for log queries. */
@@ -46,7 +48,7 @@ export type V3Deployment = BaseDeployment & {
   protocol: 'uniswap_v3' | 'pancakeswap_v3';
   factory: Address;
   masterChef?: Address;
-  feeTiers: { feePips: number; tickSpacing: number }[];
+  feeTiers: FeeTier[];
 };
 
 export type AerodromeDeployment = BaseDeployment & {

@@ -1,3 +1,4 @@
+import { PANCAKESWAP_FEE_TIERS, UNISWAP_FEE_TIERS } from '../feeTiers';
 import type { Network } from '../types';
 
 export const arbitrum: Network = {
@@ -111,12 +112,7 @@ export const arbitrum: Network = {
       positionManager: '0xc36442b4a4522e871399cd717abdd847ab11fe88',
       startBlock: 0,
       factory: '0x1f98431c8ad98523631ae4a59f267346ea31f984',
-      feeTiers: [
-        { feePips: 100, tickSpacing: 1 },
-        { feePips: 500, tickSpacing: 10 },
-        { feePips: 3000, tickSpacing: 60 },
-        { feePips: 10000, tickSpacing: 200 },
-      ],
+      feeTiers: UNISWAP_FEE_TIERS,
     },
     {
       protocol: 'uniswap_v4',
@@ -139,12 +135,7 @@ export const arbitrum: Network = {
       startBlock: 101028949,
       factory: '0x0bfbcf9fa4f9c56b0f40a671ad40e0805a091865',
       masterChef: '0x5e09acf80c0296740ec5d6f643005a4ef8daa694',
-      feeTiers: [
-        { feePips: 100, tickSpacing: 1 },
-        { feePips: 500, tickSpacing: 10 },
-        { feePips: 2500, tickSpacing: 50 },
-        { feePips: 10000, tickSpacing: 200 },
-      ],
+      feeTiers: PANCAKESWAP_FEE_TIERS,
     },
   ],
 };

@@ -1,3 +1,4 @@
+import { UNISWAP_FEE_TIERS } from '../feeTiers';
 import type { Network } from '../types';
 
 export const avalanche: Network = {
@@ -105,12 +106,7 @@ export const avalanche: Network = {
       positionManager: '0x655c406ebfa14ee2006250925e54ec43ad184f8b',
       startBlock: 27832971,
       factory: '0x740b1c1de25031c31ff4fc9a62f554a55cdc1bad',
-      feeTiers: [
-        { feePips: 100, tickSpacing: 1 },
-        { feePips: 500, tickSpacing: 10 },
-        { feePips: 3000, tickSpacing: 60 },
-        { feePips: 10000, tickSpacing: 200 },
-      ],
+      feeTiers: UNISWAP_FEE_TIERS,
     },
     {
       protocol: 'uniswap_v4',

@@ -1,3 +1,4 @@
+import { PANCAKESWAP_FEE_TIERS } from '../feeTiers';
 import type { Network } from '../types';
 
 export const base: Network = {
@@ -179,12 +180,7 @@ export const base: Network = {
       startBlock: 2912007,
       factory: '0x0bfbcf9fa4f9c56b0f40a671ad40e0805a091865',
       masterChef: '0xc6a2db661d5a5690172d8eb0a7dea2d3008665a3',
-      feeTiers: [
-        { feePips: 100, tickSpacing: 1 },
-        { feePips: 500, tickSpacing: 10 },
-        { feePips: 2500, tickSpacing: 50 },
-        { feePips: 10000, tickSpacing: 200 },
-      ],
+      feeTiers: PANCAKESWAP_FEE_TIERS,
     },
     {
       protocol: 'infinity',

@@ -1,3 +1,4 @@
+import { PANCAKESWAP_FEE_TIERS, UNISWAP_FEE_TIERS } from '../feeTiers';
 import type { Network } from '../types';
 
 export const bnb: Network = {
@@ -117,12 +118,7 @@ export const bnb: Network = {
       positionManager: '0x7b8a01b39d58278b5de7e48c8449c9f4f5170613',
       startBlock: 0,
       factory: '0xdb1d10011ad0ff90774d0c6bb92e5c5c8b4461f7',
-      feeTiers: [
-        { feePips: 100, tickSpacing: 1 },
-        { feePips: 500, tickSpacing: 10 },
-        { feePips: 3000, tickSpacing: 60 },
-        { feePips: 10000, tickSpacing: 200 },
-      ],
+      feeTiers: UNISWAP_FEE_TIERS,
     },
     {
       protocol: 'uniswap_v4',
@@ -137,12 +133,7 @@ export const bnb: Network = {
       startBlock: 26956207,
       factory: '0x0bfbcf9fa4f9c56b0f40a671ad40e0805a091865',
       masterChef: '0x556b9306565093c855aea9ae92a594704c2cd59e',
-      feeTiers: [
-        { feePips: 100, tickSpacing: 1 },
-        { feePips: 500, tickSpacing: 10 },
-        { feePips: 2500, tickSpacing: 50 },
-        { feePips: 10000, tickSpacing: 200 },
-      ],
+      feeTiers: PANCAKESWAP_FEE_TIERS,
     },
     {
       protocol: 'infinity',

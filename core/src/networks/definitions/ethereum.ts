@@ -1,3 +1,4 @@
+import { PANCAKESWAP_FEE_TIERS, UNISWAP_FEE_TIERS } from '../feeTiers';
 import type { Network } from '../types';
 
 export const ethereum: Network = {
@@ -123,12 +124,7 @@ export const ethereum: Network = {
       positionManager: '0xc36442b4a4522e871399cd717abdd847ab11fe88',
       startBlock: 12369621,
       factory: '0x1f98431c8ad98523631ae4a59f267346ea31f984',
-      feeTiers: [
-        { feePips: 100, tickSpacing: 1 },
-        { feePips: 500, tickSpacing: 10 },
-        { feePips: 3000, tickSpacing: 60 },
-        { feePips: 10000, tickSpacing: 200 },
-      ],
+      feeTiers: UNISWAP_FEE_TIERS,
     },
     {
       protocol: 'uniswap_v4',
@@ -158,12 +154,7 @@ export const ethereum: Network = {
       startBlock: 16950685,
       factory: '0x0bfbcf9fa4f9c56b0f40a671ad40e0805a091865',
       masterChef: '0x556b9306565093c855aea9ae92a594704c2cd59e',
-      feeTiers: [
-        { feePips: 100, tickSpacing: 1 },
-        { feePips: 500, tickSpacing: 10 },
-        { feePips: 2500, tickSpacing: 50 },
-        { feePips: 10000, tickSpacing: 200 },
-      ],
+      feeTiers: PANCAKESWAP_FEE_TIERS,
     },
   ],
 };

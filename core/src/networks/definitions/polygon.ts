@@ -1,3 +1,4 @@
+import { UNISWAP_FEE_TIERS } from '../feeTiers';
 import type { Network } from '../types';
 
 export const polygon: Network = {
@@ -99,12 +100,7 @@ export const polygon: Network = {
       positionManager: '0xc36442b4a4522e871399cd717abdd847ab11fe88',
       startBlock: 22757547,
       factory: '0x1f98431c8ad98523631ae4a59f267346ea31f984',
-      feeTiers: [
-        { feePips: 100, tickSpacing: 1 },
-        { feePips: 500, tickSpacing: 10 },
-        { feePips: 3000, tickSpacing: 60 },
-        { feePips: 10000, tickSpacing: 200 },
-      ],
+      feeTiers: UNISWAP_FEE_TIERS,
     },
     {
       protocol: 'uniswap_v4',

@@ -1,3 +1,4 @@
+import { UNISWAP_FEE_TIERS } from '../feeTiers';
 import type { Network } from '../types';
 
 export const unichain: Network = {
@@ -93,12 +94,7 @@ export const unichain: Network = {
       positionManager: '0x943e6e07a7e8e791dafc44083e54041d743c46e9',
       startBlock: 0,
       factory: '0x1f98400000000000000000000000000000000003',
-      feeTiers: [
-        { feePips: 100, tickSpacing: 1 },
-        { feePips: 500, tickSpacing: 10 },
-        { feePips: 3000, tickSpacing: 60 },
-        { feePips: 10000, tickSpacing: 200 },
-      ],
+      feeTiers: UNISWAP_FEE_TIERS,
     },
     {
       protocol: 'uniswap_v4',
