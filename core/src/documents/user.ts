@@ -29,4 +29,3 @@ export const deviceSchema = z.object({
   platform: z.literal('ios'),
   lastSeen: datetimeSchema,
 });
-export type Device = z.output<typeof deviceSchema>;
