@@ -137,3 +137,29 @@ test('a position that closes moves into the Closed group of its folders', async 
     await expect(page.getByTestId('position-row')).toContainText('#1');
   }
 });
+
+test('closing a search at the end of its groups returns to the whole list', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  const userId = await startWithWallet(page, EDGE_CASES_WALLET.address, 'Edge');
+  await savePositions(
+    userId,
+    buildPositions(
+      range(900, 940).map(tokenId => ({ positionKey: String(tokenId) })),
+    ),
+  );
+  await openTab(page, 'Positions');
+  await page.getByRole('tab', { name: 'All 44' }).waitFor();
+  await page.getByRole('button', { name: 'Search positions' }).click();
+  await page.getByRole('searchbox').fill('edge');
+  await page.getByRole('button', { name: 'Closed 1', exact: true }).click();
+  await page.getByRole('button', { name: 'Hidden 1' }).click();
+  await page.getByText('Matches among those loaded: 1').waitFor();
+  await scrollToText(page, 'claim.example');
+
+  await page.getByRole('button', { name: 'Close search' }).click();
+  await page.getByRole('button', { name: 'Sort positions' }).hover();
+
+  await expect(page.getByTestId('summary-card')).toBeVisible();
+});

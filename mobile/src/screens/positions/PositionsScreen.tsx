@@ -1,7 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ConnectionBanner from '../../components/common/ConnectionBanner';
 import IconButton from '../../components/common/IconButton';
@@ -25,7 +25,8 @@ export default function PositionsScreen({ navigation, route }: Props) {
     folders?.find(({ id }) => id === route.params?.folderId) ?? null;
   const [isSearching, setIsSearching] = useState(false);
   const [searchText, setSearchText] = useState('');
-  const searchQuery = useDeferredValue(searchText.trim());
+  // Not deferred: FlashList mutates its layout while rendering, so an interrupted render crashes it.
+  const searchQuery = searchText.trim();
 
   function toggleSearch() {
     setIsSearching(!isSearching);
