@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   colors,
@@ -32,9 +33,10 @@ export default function AppText({
       {...textProps}
       style={[
         styles.text,
-        typography[variant],
-        { color: colors[color], textAlign: align },
-        weight && { fontWeight: fontWeights[weight] },
+        variantStyles[variant],
+        colorStyles[color],
+        weight && weightStyles[weight],
+        align && styles[align],
         monospace && styles.monospace,
         style,
       ]}
@@ -42,7 +44,15 @@ export default function AppText({
   );
 }
 
+const variantStyles = StyleSheet.create(typography);
+const colorStyles = StyleSheet.create(mapValues(colors, color => ({ color })));
+const weightStyles = StyleSheet.create(
+  mapValues(fontWeights, fontWeight => ({ fontWeight })),
+);
+
 const styles = StyleSheet.create({
   text: { fontVariant: ['tabular-nums'] },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   monospace: { fontFamily: fontFamilies.monospace },
 });

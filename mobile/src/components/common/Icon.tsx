@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, iconSizes, type ColorName } from '../../theme';
 
@@ -8,11 +9,7 @@ type Props = {
   size?: keyof typeof iconSizes;
 };
 
-export default function Icon({
-  icon: Glyph,
-  color = 'textSecondary',
-  size = 'md',
-}: Props) {
+function Icon({ icon: Glyph, color = 'textSecondary', size = 'md' }: Props) {
   return (
     <Glyph
       aria-hidden
@@ -22,5 +19,7 @@ export default function Icon({
     />
   );
 }
+
+export default memo(Icon);
 
 const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

@@ -15,11 +15,15 @@ export function useFolderPositions(folder: Folder | null): Position[] {
   const { data: positions = [] } = useActivePositions();
   const { data: items = [] } = useFolderItems();
   const [sort] = usePreference('positionSort');
-  return useMemo(
-    () =>
-      folder
-        ? getFolderPositions(folder, positions, items)
-        : sortPositions(getFolderMembers(null, positions, items), sort),
-    [folder, positions, items, sort],
+  // Memoized apart, so that returning to All does not sort every position again.
+  const allPositions = useMemo(
+    () => sortPositions(getFolderMembers(null, positions, []), sort),
+    [positions, sort],
   );
+  const folderPositions = useMemo(
+    () => folder && getFolderPositions(folder, positions, items),
+    [folder, positions, items],
+  );
+
+  return folderPositions ?? allPositions;
 }
