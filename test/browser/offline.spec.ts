@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { APP_URL } from '../../dev/stack/settings';
+import { PORTS } from '../../dev/stack/settings';
 import {
   buildPositions,
   dragBy,
@@ -31,7 +31,9 @@ function readStorage(page: Page): Promise<string> {
 }
 
 function isEmulatorUrl(url: URL): boolean {
-  return url.origin !== APP_URL;
+  return [PORTS.auth, PORTS.firestore, PORTS.functions]
+    .map(String)
+    .includes(url.port);
 }
 
 /** Blocks only the emulators: the page's own files must load, as an installed app's bundle does. */
