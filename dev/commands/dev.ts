@@ -1,16 +1,19 @@
 import { parseArgs } from 'node:util';
+import { z } from 'zod';
 import { runJob } from '../stack/jobs';
+import { BUNDLE_MODES } from '../stack/preview';
 import { runWithStack, waitForStopSignal } from '../stack/runWithStack';
 import { startSchedules } from '../stack/schedules';
 import { APP_URL } from '../stack/settings';
 import { runCommand } from './runCommand';
 
 runCommand(async () => {
-  const { manual = false, optimized = false } = parseArgs({
-    options: { manual: { type: 'boolean' }, optimized: { type: 'boolean' } },
+  const { manual = false, bundle } = parseArgs({
+    options: { manual: { type: 'boolean' }, bundle: { type: 'string' } },
   }).values;
+  const bundleMode = z.enum(BUNDLE_MODES).optional().parse(bundle);
 
-  await runWithStack({ watch: !manual, optimized }, async () => {
+  await runWithStack({ watch: !manual, bundleMode }, async () => {
     if (!manual) {
       await Promise.all([runJob('refreshPools'), runJob('checkPositions')]);
       startSchedules();

@@ -5,7 +5,7 @@ import { getDemoChainEnvironment } from './demoChains';
 import { PROJECT_ID } from './settings';
 import type { Teardown } from './teardown';
 
-/** Keeps the CLI and the Admin SDK from contacting anything but loopback. */
+/** Disables update checks and the Admin SDK's metadata server lookup. */
 const OFFLINE_ENVIRONMENT = {
   CI: 'true',
   METADATA_SERVER_DETECTION: 'none',

@@ -2,6 +2,9 @@ import { resolveFromRoot } from '../paths';
 import { DEV_API_URL, HOST, PORTS } from './settings';
 import type { Teardown } from './teardown';
 
+export const BUNDLE_MODES = ['development', 'production'] as const;
+export type BundleMode = (typeof BUNDLE_MODES)[number];
+
 const configFile = resolveFromRoot('dev/browser/vite.config.mts');
 const SERVER_OPTIONS = {
   host: HOST,
@@ -10,14 +13,16 @@ const SERVER_OPTIONS = {
   proxy: { '/dev/': DEV_API_URL },
 };
 
-/** Serves the app from source with hot reloading, or as a minified build for benchmarks. */
+/** Serves the app from source with hot reloading, or as a bundle, which loads faster. */
 export async function startPreview(
   teardown: Teardown,
-  options: { optimized: boolean },
+  { bundleMode }: { bundleMode?: BundleMode },
 ): Promise<void> {
   const vite = await import('vite');
-  if (options.optimized) {
-    await vite.build({ configFile });
+  if (bundleMode) {
+    // Selects React's development or production build.
+    process.env.NODE_ENV = bundleMode;
+    await vite.build({ configFile, mode: bundleMode, logLevel: 'error' });
     const server = await vite.preview({ configFile, preview: SERVER_OPTIONS });
     teardown.add(() => server.close());
     return;

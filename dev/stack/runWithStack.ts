@@ -3,15 +3,14 @@ import { LOCAL_NETWORKS, startDemoChains } from './demoChains';
 import { startDevApi } from './devApi';
 import { startEmulators } from './emulators';
 import { assertPortsFree, assertProgramsInstalled } from './prerequisites';
-import { startPreview } from './preview';
+import { startPreview, type BundleMode } from './preview';
 import { PORTS } from './settings';
 import { Teardown } from './teardown';
 
 type StackOptions = {
   /** Rebuilds the functions when their source changes. */
   watch: boolean;
-  /** Serves a production build of the app. */
-  optimized: boolean;
+  bundleMode?: BundleMode;
 };
 
 async function startStack(

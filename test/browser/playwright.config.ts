@@ -20,7 +20,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   webServer: {
-    command: 'npm run dev -- --manual',
+    command: 'npm run dev -- --manual --bundle development',
     cwd: '../..',
     url: `${DEV_API_URL}/dev/pushes`,
     reuseExistingServer: !process.env.CI,
