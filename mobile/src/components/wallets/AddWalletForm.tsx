@@ -28,7 +28,7 @@ export default function AddWalletForm() {
         name="walletList"
         label="Wallet address"
         placeholder="0x… or name.eth"
-        accessibilityHint="Takes one wallet, or a list with one on each line"
+        accessibilityHint="Type one wallet, or paste a list with one on each line"
         monospace
         multiline
         autoCapitalize="none"
