@@ -52,7 +52,6 @@ export async function startEmulators(
       functionsDirectory,
     ),
   );
-  teardown.add(() => bundler.dispose());
   await bundler.rebuild();
   await writeFunctionsManifest(functionsDirectory);
   if (options.watch) {
