@@ -67,7 +67,8 @@ export default defineConfig(({ mode }) => {
     build: {
       outDir: '../../.cache/preview',
       emptyOutDir: true,
-      chunkSizeWarningLimit: 5000,
+      // React Navigation's development checks warn about minified component names.
+      minify: mode === 'production',
     },
   };
 });
