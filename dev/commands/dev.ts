@@ -1,6 +1,5 @@
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
-import { runJob } from '../stack/jobs';
 import { BUNDLE_MODES } from '../stack/preview';
 import { runWithStack, waitForStopSignal } from '../stack/runWithStack';
 import { startSchedules } from '../stack/schedules';
@@ -15,8 +14,7 @@ runCommand(async () => {
 
   await runWithStack({ watch: !manual, bundleMode }, async () => {
     if (!manual) {
-      await Promise.all([runJob('refreshPools'), runJob('checkPositions')]);
-      startSchedules();
+      await startSchedules();
     }
     console.log(`Rangebell is ready at ${APP_URL}`);
     await waitForStopSignal();
