@@ -44,7 +44,7 @@ async function relaunchOffline(page: Page) {
   await page.reload();
 }
 
-async function reconnect(page: Page) {
+async function restoreConnection(page: Page) {
   await page.unroute(isEmulatorUrl);
   await setAirplaneMode(page, false);
 }
@@ -80,7 +80,7 @@ test('a cold start offline shows the cache and catches up on reconnecting', asyn
   await expect(page.getByRole('tab', { name: 'Majors' })).toBeVisible();
   await expect(page.getByTestId('position-row')).toHaveCount(1);
 
-  await reconnect(page);
+  await restoreConnection(page);
 
   await expect(page.getByTestId('position-row')).toHaveCount(2);
 });

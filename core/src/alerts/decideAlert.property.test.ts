@@ -68,7 +68,7 @@ function isQuiet({ user: { quietStart, quietEnd }, now }: AlertSimulator) {
     : time >= quietStart || time < quietEnd;
 }
 
-function simulate(steps: Steps) {
+function runSimulation(steps: Steps) {
   const positions = POSITION_INDEXES.map(index =>
     buildPosition({ positionKey: String(index) }),
   );
@@ -131,7 +131,7 @@ function simulate(steps: Steps) {
 
 const runs = fc
   .sample(stepsArbitrary, { seed: 20270109, numRuns: 300 })
-  .map(simulate);
+  .map(runSimulation);
 const allAlerts = runs.flatMap(run => run.sentAlerts);
 
 test('the runs send every kind of alert many times', () => {

@@ -25,14 +25,14 @@ export function createAuthClient(
 ): AuthClient {
   let services: FirebaseServices | null = null;
 
-  async function connect(): Promise<FirebaseServices> {
+  async function connectServices(): Promise<FirebaseServices> {
     services ??= connectFirebase(createAuthStorage(storage));
     const connectedServices = services;
     await connectedServices.auth.authStateReady();
     return connectedServices;
   }
 
-  async function disconnect(): Promise<void> {
+  async function disconnectServices(): Promise<void> {
     const app = services?.auth.app;
     services = null;
     if (app) {
@@ -41,18 +41,18 @@ export function createAuthClient(
   }
 
   const getSession = shareConcurrentCalls(async () => {
-    const { auth, firestore, functions } = await connect();
+    const { auth, firestore, functions } = await connectServices();
     if (auth.currentUser) {
       return { userId: auth.currentUser.uid, firestore, functions };
     }
     // Auth reads the stored user only while it initializes.
-    await disconnect();
+    await disconnectServices();
     throw new UserFacingError(ACCOUNT_UNAVAILABLE_MESSAGE);
   });
 
   const signIn = shareConcurrentCalls(async () => {
     if ((await storage.getItem(STORAGE_KEYS.authUser)) === null) {
-      const { auth } = await connect();
+      const { auth } = await connectServices();
       await signInAnonymously(auth);
     }
     return getSession();
@@ -61,7 +61,7 @@ export function createAuthClient(
   async function signOut(): Promise<void> {
     await storage.removeItem(STORAGE_KEYS.authUser);
     await services?.auth.signOut();
-    await disconnect();
+    await disconnectServices();
   }
 
   return { signIn, getSession, signOut };

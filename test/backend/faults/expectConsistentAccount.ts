@@ -23,7 +23,7 @@ import {
 const COMPARED_FIELDS = ['id', 'walletId', 'status', 'liquidity'] as const;
 type ComparedPosition = Pick<Position, (typeof COMPARED_FIELDS)[number]>;
 
-function normalize(positions: ComparedPosition[]): ComparedPosition[] {
+function normalizePositions(positions: ComparedPosition[]): ComparedPosition[] {
   return sortBy(positions, ['id']).map(position =>
     pick(position, COMPARED_FIELDS),
   );
@@ -66,15 +66,17 @@ export async function expectConsistentAccount(
 ): Promise<void> {
   const wallets = await listDocuments(getWalletsCollection(context.db, userId));
   const addresses = wallets.map(wallet => wallet.address);
-  const positions = normalize(await listPositions(context, userId));
+  const positions = normalizePositions(await listPositions(context, userId));
   const items = await listFolderItems(context, userId);
   const records = await listWatchRecords(context, userId);
 
   expect(wallets.filter(wallet => wallet.scanState !== 'done')).toEqual([]);
   expect(records.map(record => record.address)).toEqual(addresses);
-  expect(positions).toEqual(normalize(records.flatMap(listWatchedPositions)));
   expect(positions).toEqual(
-    normalize(await listChainPositions(context, addresses)),
+    normalizePositions(records.flatMap(listWatchedPositions)),
+  );
+  expect(positions).toEqual(
+    normalizePositions(await listChainPositions(context, addresses)),
   );
   expect(positions.map(position => position.id)).toEqual(
     expect.arrayContaining(items.map(item => item.positionId)),
